@@ -1,0 +1,95 @@
+import { getCallBounds } from './calls';
+import { getTimeline } from './events';
+import { LIMITS } from './limits';
+import { findInfusionOrderError } from './medications/infusions';
+import { accept, reject } from './result';
+import { toIsoString } from './time';
+import { validateTimeInBounds } from './timeInput';
+
+// Each exported change takes a CallRecord and returns a Result with the changed record.
+
+const INFUSION_KINDS = ['infusionStart', 'titrate', 'infusionStop'];
+
+/**
+ * Returns the time for a live tap. A CPR or infusion event is stamped no earlier than the previous
+ * one of its sequence, so that it still takes effect after the device clock has moved back.
+ */
+export function getLiveEventTimeMs(events, draft, tapTimeMs) {
+  const previousEvent = getTimeline(events).findLast((event) => isSameSequence(event, draft));
+  return previousEvent ? Math.max(tapTimeMs, Date.parse(previousEvent.occurredAt)) : tapTimeMs;
+}
+
+export function appendEvent(record, event) {
+  if (isCallFull(record.events) && !isTerminatingEvent(event)) {
+    return reject('eventLimitReached', { maxCount: LIMITS.eventsPerCall });
+  }
+  return replaceValidatedEvents(record, [...record.events, event]);
+}
+
+/**
+ * Applies `changes`, which holds event fields and optionally `occurredAtMs`. A change to anything
+ * but the note clears `documented`, because the chart then differs from the event.
+ */
+export function editEvent(record, eventId, { occurredAtMs, ...fields }, nowMs) {
+  const event = getTimeline(record.events).find(({ id }) => id === eventId);
+  if (!event) return reject('eventNotFound');
+
+  const edited = { ...event, ...fields };
+  if (occurredAtMs !== undefined && occurredAtMs !== Date.parse(event.occurredAt)) {
+    if (event.action === 'cycleEnd') return reject('timeNotEditable');
+    const time = validateTimeInBounds(occurredAtMs, getCallBounds(record.call, nowMs));
+    if (time.error) return time;
+    edited.occurredAt = toIsoString(time.value);
+    edited.isTimeEdited = true;
+  }
+  if (Object.keys(edited).some((field) => field !== 'note' && edited[field] !== event[field])) {
+    edited.documented = false;
+  }
+  const events = record.events.map((candidate) => (candidate === event ? edited : candidate));
+  return replaceValidatedEvents(record, events);
+}
+
+/** Soft delete: the event stays in the record, hidden. */
+export function deleteEvent(record, eventId) {
+  return patchEvents(record, [eventId], { deleted: true });
+}
+
+/** Hard delete, for Undo. */
+export function removeEvent(record, eventId) {
+  return accept({ ...record, events: record.events.filter((event) => event.id !== eventId) });
+}
+
+export function setDocumented(record, eventIds, documented) {
+  return patchEvents(record, eventIds, { documented });
+}
+
+function patchEvents(record, eventIds, patch) {
+  const idSet = new Set(eventIds);
+  const events = record.events.map((event) =>
+    idSet.has(event.id) ? { ...event, ...patch } : event,
+  );
+  return accept({ ...record, events });
+}
+
+function replaceValidatedEvents(record, events) {
+  const error = findInfusionOrderError(record.events, events);
+  return error ? { error } : accept({ ...record, events });
+}
+
+// Deleted events count, since the limit keeps the stored value under Android's 2 MB maximum.
+function isCallFull(events) {
+  return events.length >= LIMITS.eventsPerCall;
+}
+
+function isTerminatingEvent({ action, kind }) {
+  return action === 'rosc' || action === 'stop' || kind === 'infusionStop';
+}
+
+function isSameSequence(event, draft) {
+  if (draft.type === 'cpr') return event.type === 'cpr' && event.action !== 'cycleEnd';
+  return (
+    event.drugId === draft.drugId &&
+    INFUSION_KINDS.includes(draft.kind) &&
+    INFUSION_KINDS.includes(event.kind)
+  );
+}

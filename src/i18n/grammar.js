@@ -1,0 +1,15 @@
+/** Returns "1 event" or "1,500 events". */
+export function formatCount(count, singular, plural = `${singular}s`) {
+  const groupedDigits = String(count).replace(/\B(?=(\d{3})+$)/g, ',');
+  return `${groupedDigits} ${count === 1 ? singular : plural}`;
+}
+
+/** Returns "A", "A and B" or "A, B and C". */
+export function formatList(items) {
+  return items.length > 1 ? `${items.slice(0, -1).join(', ')} and ${items.at(-1)}` : items.join('');
+}
+
+/** Joins the non-empty `parts` with a middle dot. */
+export function joinDetails(...parts) {
+  return parts.filter(Boolean).join(' · ');
+}

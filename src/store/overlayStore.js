@@ -1,0 +1,32 @@
+import { createStore } from 'zustand/vanilla';
+
+/** Holds what is drawn above the screens: at most one sheet, one dialog and one message. */
+export function createOverlayStore() {
+  let sheetCount = 0;
+
+  return createStore((set) => ({
+    sheet: null,
+    dialog: null,
+    message: null,
+
+    openSheet(Component, props = {}) {
+      sheetCount += 1;
+      set({ sheet: { key: sheetCount, Component, props, isClosing: false } });
+    },
+
+    /** Starts the closing animation. SheetHost calls removeSheet when it has finished. */
+    closeSheet() {
+      set(({ sheet }) => ({ sheet: sheet && { ...sheet, isClosing: true } }));
+    },
+
+    removeSheet: () => set({ sheet: null }),
+
+    /** `dialog` holds the props of ConfirmationDialog. */
+    showDialog: (dialog) => set({ dialog }),
+    closeDialog: () => set({ dialog: null }),
+
+    /** `severity` is 'info' or 'error'. */
+    showMessage: (text, severity = 'info') => set({ message: { text, severity } }),
+    clearMessage: () => set({ message: null }),
+  }));
+}

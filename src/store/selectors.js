@@ -1,0 +1,9 @@
+/** Selects the active CallRecord from the call store's state, or null. */
+export function selectActiveRecord(state) {
+  return state.records[state.activeCallId] ?? null;
+}
+
+/** Selects the active Call, whose identity does not change when an event is logged. */
+export function selectActiveCall(state) {
+  return selectActiveRecord(state)?.call ?? null;
+}
