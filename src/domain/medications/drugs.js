@@ -1,0 +1,119 @@
+import { LIMITS } from '../limits';
+import { accept, reject } from '../result';
+import { foldText, normalizeText, parseRequiredText } from '../text';
+import { isDoseEvent } from './drafts';
+import { parseChoice } from './units';
+
+const EPINEPHRINE_NAMES = ['epinephrine', 'adrenaline'];
+
+/** Adds every drug of newDrugs to config, or none if one is invalid. */
+export function addDrugs(config, newDrugs) {
+  if (config.drugs.length + newDrugs.length > LIMITS.drugCount) {
+    return reject('drugLimitReached', { limit: LIMITS.drugCount });
+  }
+  const drugs = [...config.drugs];
+  for (const newDrug of newDrugs) {
+    const result = parseDrug(newDrug, drugs);
+    if (result.error) return result;
+    drugs.push(result.value);
+  }
+  return accept({ ...config, drugs });
+}
+
+export function updateDrug(config, drugId, changes) {
+  const drug = config.drugs.find(({ id }) => id === drugId);
+  if (!drug) return reject('drugNotFound');
+
+  const otherDrugs = config.drugs.filter(({ id }) => id !== drugId);
+  const result = parseDrug({ ...drug, ...changes }, otherDrugs);
+  if (result.error) return result;
+  return accept({
+    ...config,
+    drugs: config.drugs.map((item) => (item === drug ? result.value : item)),
+  });
+}
+
+/** Removes the drug and every reference to it in config. Logged events are not affected. */
+export function deleteDrug(config, drugId) {
+  const { settings } = config;
+  return accept({
+    ...config,
+    drugs: config.drugs.filter(({ id }) => id !== drugId),
+    buttons: config.buttons.map((button) =>
+      button.drugId === drugId ? { ...button, drugId: null, dosePreset: null } : button,
+    ),
+    settings:
+      settings.epinephrineDrugId === drugId ? { ...settings, epinephrineDrugId: null } : settings,
+  });
+}
+
+/** Returns the drug with drugId or, if it was deleted, a substitute named drugName. */
+export function resolveDrug(drugs, { drugId, drugName }) {
+  const substitute = { id: drugId, name: drugName, defaultUnit: null, defaultRateUnit: null };
+  return drugs.find(({ id }) => id === drugId) ?? substitute;
+}
+
+/** Returns the drugs that have a non-deleted event in events, in the order first logged. */
+export function getCallDrugs(drugs, events) {
+  const medicationEvents = events.filter((event) => event.type === 'medication' && !event.deleted);
+  const namesByDrugId = new Map(medicationEvents.map((event) => [event.drugId, event.label]));
+  return [...namesByDrugId].map(([drugId, drugName]) => resolveDrug(drugs, { drugId, drugName }));
+}
+
+export function sortDrugs(drugs) {
+  return [...drugs].sort((first, second) => first.name.localeCompare(second.name));
+}
+
+/** Returns the drugs whose name contains query, ignoring case and accents. */
+export function searchDrugs(drugs, query) {
+  const foldedQuery = foldText(query.trim());
+  return drugs.filter((drug) => foldText(drug.name).includes(foldedQuery));
+}
+
+/** Returns the drug with this name, ignoring case and outer spaces, or null. */
+export function findDrugByName(drugs, name) {
+  const nameKey = getNameKey(name);
+  return drugs.find((drug) => getNameKey(drug.name) === nameKey) ?? null;
+}
+
+/** Returns the drug with epinephrineDrugId, else the one named epinephrine, else null. */
+export function findEpinephrineDrug(drugs, epinephrineDrugId) {
+  const chosenDrug = drugs.find(({ id }) => id === epinephrineDrugId);
+  return chosenDrug ?? drugs.find(({ name }) => isEpinephrineName(name)) ?? null;
+}
+
+export function isEpinephrineDose(event, epinephrineDrugId) {
+  return (
+    isDoseEvent(event) && (event.drugId === epinephrineDrugId || isEpinephrineName(event.label))
+  );
+}
+
+// The whole name must match: "Norepinephrine" contains "epinephrine".
+function isEpinephrineName(name) {
+  return EPINEPHRINE_NAMES.includes(getNameKey(name));
+}
+
+function getNameKey(name) {
+  return normalizeText(name).toLowerCase();
+}
+
+function parseDrug(drug, otherDrugs) {
+  const name = parseRequiredText(drug.name, { field: 'name', maxLength: LIMITS.drugNameLength });
+  if (name.error) return name;
+  const duplicate = findDrugByName(otherDrugs, name.value);
+  if (duplicate) return reject('drugNameTaken', { field: 'name', name: duplicate.name });
+
+  const unit = parseChoice(drug.defaultUnit ?? '', 'unit');
+  if (unit.error) return unit;
+  const rateUnit = drug.defaultRateUnit
+    ? parseChoice(drug.defaultRateUnit, 'rateUnit')
+    : accept(null);
+  if (rateUnit.error) return rateUnit;
+
+  return accept({
+    id: drug.id,
+    name: name.value,
+    defaultUnit: unit.value,
+    defaultRateUnit: rateUnit.value,
+  });
+}

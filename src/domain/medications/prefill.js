@@ -1,0 +1,28 @@
+import { isArrestEvent } from '../cpr/episodes';
+import { isArrestOngoing } from '../cpr/session';
+import { getTimeline } from '../events';
+import { isDoseEvent, isRateKind } from './drafts';
+
+/** Returns the dose that Repeat copies for drugId now, or null. */
+export function findRepeatableDose(record, drugId) {
+  return findPrefillSources(record, drugId, isArrestOngoing(record.cprSession)).doseEvent;
+}
+
+/**
+ * Returns the last dose and the last rate of drugId in record, each an event or null.
+ *
+ * Arrest and push doses differ up to 100-fold, so doseEvent is an arrest dose exactly when isArrest
+ * is true. A dose with isPriorToCare is skipped, because it may be the total of several.
+ */
+export function findPrefillSources(record, drugId, isArrest) {
+  const drugEvents = getTimeline(record.events).filter((event) => event.drugId === drugId);
+  const doseEvent = drugEvents.findLast(
+    (event) =>
+      isDoseEvent(event) &&
+      event.amount !== null &&
+      !event.isPriorToCare &&
+      isArrestEvent(record, event) === isArrest,
+  );
+  const rateEvent = drugEvents.findLast((event) => isRateKind(event.kind));
+  return { doseEvent: doseEvent ?? null, rateEvent: rateEvent ?? null };
+}
