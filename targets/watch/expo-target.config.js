@@ -1,0 +1,10 @@
+module.exports = {
+  type: 'watch',
+  name: 'CallstampWatch',
+  displayName: 'Callstamp',
+  bundleIdentifier: '.watchkitapp',
+  deploymentTarget: '10.0',
+  icon: '../../assets/icons/icon.png',
+  frameworks: ['SwiftUI', 'UserNotifications', 'WatchConnectivity'],
+  entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
+};
