@@ -1,0 +1,33 @@
+import { Button, Modal, StyleSheet, Text, View } from 'react-native';
+import { useStore } from 'zustand';
+
+const LETTER_WIDTH = 816;
+
+/** Shows the HTML that the fake `printer` last received. Browser only: it renders an iframe. */
+export default function PrintPreview({ printer }) {
+  const report = useStore(printer.previewStore, (state) => state.report);
+  if (!report) return null;
+
+  return (
+    <Modal transparent onRequestClose={printer.closePreview} aria-label="Print preview">
+      <View style={styles.backdrop}>
+        <View style={styles.toolbar}>
+          <Text style={styles.fileName}>{report.fileName}</Text>
+          <Button title="Close preview" color="#C2410C" onPress={printer.closePreview} />
+        </View>
+        <View style={styles.page}>
+          <iframe title="Report" srcDoc={report.html} style={{ flex: 1, border: 0 }} />
+        </View>
+      </View>
+    </Modal>
+  );
+}
+
+const column = { width: '100%', maxWidth: LETTER_WIDTH };
+
+const styles = StyleSheet.create({
+  backdrop: { flex: 1, alignItems: 'center', padding: 12, gap: 12, backgroundColor: '#2A2A2A' },
+  toolbar: { ...column, flexDirection: 'row', alignItems: 'center', gap: 12 },
+  fileName: { flex: 1, color: '#FFFFFF', fontWeight: '600' },
+  page: { ...column, flex: 1, padding: '4%', backgroundColor: '#FFFFFF' },
+});

@@ -1,0 +1,128 @@
+import { formatCount } from './grammar';
+
+export default {
+  title: 'Call review',
+  loading: 'Opening the call',
+  tabs: { timeline: 'Timeline', summary: 'Summary' },
+  now: 'now',
+
+  documented: 'documented',
+  progressLabel: 'Charting progress',
+  remainingCount: (count) => `${count} to go`,
+  allDocumented: 'All done',
+  filterLabel: 'Filter',
+  filters: { all: 'All', undocumented: 'Undocumented', meds: 'Meds', cpr: 'CPR' },
+  marks: {
+    priorToCare: 'Before our care',
+    addedLater: 'Added later',
+    timeEdited: 'Time edited',
+    fromWatch: 'From watch',
+  },
+  checkboxLabel: (label) => `Documented: ${label}`,
+  editLabel: (label) => `Edit ${label}`,
+  emptyStates: {
+    all: { title: 'No events in this call', message: 'Missed something? Add it with its time.' },
+    undocumented: { title: 'Everything is documented', message: 'Nothing is left to chart.' },
+    meds: { title: 'No medications', message: 'Doses and infusions in this call appear here.' },
+    cpr: { title: 'No CPR', message: 'CPR events and drugs given in an arrest appear here.' },
+    summary: {
+      title: 'Nothing to summarize',
+      message: 'Infusions, drug totals, CPR and key times appear here once the call has events.',
+    },
+    missingCall: { title: 'This call is gone', message: 'It is no longer on this device.' },
+  },
+
+  markAll: {
+    action: 'Mark all shown',
+    title: (count) => `Mark ${formatCount(count, 'event')} as documented?`,
+    message: 'Do this only when everything shown is in the patient care report.',
+    confirm: 'Mark documented',
+  },
+
+  addEvent: {
+    action: 'Add event',
+    subtitle: 'Choose what was missed, then set its time.',
+    freeText: 'Free text',
+    medication: 'Medication',
+    cpr: 'CPR event',
+    buttons: 'Your buttons',
+  },
+
+  rename: {
+    action: 'Rename call',
+    inputLabel: 'Label',
+  },
+
+  callTimes: {
+    action: 'Edit call times',
+    start: 'Start',
+    end: 'End',
+    hint: 'The call must contain all of its events.',
+  },
+
+  deleteCall: {
+    action: 'Delete call',
+    unavailable: 'End the call before deleting it.',
+    title: 'Delete this call?',
+    message: (label, eventCount) =>
+      `“${label}” and its ${formatCount(eventCount, 'event')} will be deleted. This cannot be undone.`,
+  },
+
+  export: {
+    action: 'Print or share',
+    subtitle: 'The summary and the full timeline.',
+    print: 'Print',
+    share: 'Share PDF',
+    printFailed: 'Could not print the summary. The call is unchanged. Try again.',
+    shareFailed: 'Could not share the summary. The call is unchanged. Try again.',
+  },
+
+  summary: {
+    infusions: 'Infusions',
+    medications: 'Medications given',
+    procedures: 'Procedures and interventions',
+    otherEvents: 'Other events',
+    priorToCare: 'Before our care',
+
+    started: (time, rate) => `Started ${time} at ${rate}`,
+    alreadyRunning: (time, rate) => `Already running ${time} at ${rate}`,
+    firstLogged: (time, rate) => `First logged ${time} at ${rate}`,
+    highest: (rates) => `Highest ${rates}`,
+    stoppedAt: (time, rate) => `Stopped ${time} at ${rate}`,
+    stopped: 'Stopped',
+    running: 'Running',
+    runningAtCallEnd: 'Running at call end',
+    repeatCount: (count) => `×${count}`,
+    last: (value) => `last ${value}`,
+    occurrence: (time, detail) => (detail ? `${time} (${detail})` : time),
+
+    arrest: (startTime, endTime) =>
+      endTime ? `CPR ${startTime}–${endTime}` : `CPR from ${startTime}`,
+    firstRhythm: 'First rhythm',
+    shocks: 'Shocks',
+    first: (time) => `First ${time}`,
+    firstEpinephrine: 'First epinephrine',
+    cprTime: 'CPR time',
+    outcome: 'Outcome',
+    outcomes: { rosc: 'ROSC', stopped: 'CPR stopped' },
+    inProgress: 'In progress',
+    notLogged: 'Not logged',
+  },
+
+  report: {
+    documentType: 'Call summary',
+    started: 'Started',
+    ended: 'Ended',
+    duration: 'Duration',
+    timeZone: 'Times in',
+    documented: 'Documented',
+    created: (time) => `Created ${time}`,
+    timelinePart: (number, count) => (count > 1 ? `Timeline, ${number} of ${count}` : 'Timeline'),
+    columns: ['Time', 'Offset', 'Event', 'Details', 'Documented'],
+    yes: 'Yes',
+    noEvents: 'No events were logged in this call.',
+    disclaimer:
+      'Callstamp is a tracking aid and does not replace official patient care documentation. It is ' +
+      'not built to health-privacy standards and must not hold patient-identifiable information.',
+  },
+};

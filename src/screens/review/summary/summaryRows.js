@@ -1,0 +1,90 @@
+import { formatDose, formatRate } from '../../../domain/medications/format';
+import { formatDuration } from '../../../domain/time';
+import { MESSAGES } from '../../../i18n';
+import { formatList, joinDetails } from '../../../i18n/grammar';
+import { describeEventValues } from '../reviewText';
+
+const TEXT = MESSAGES.review.summary;
+
+/** Only a running infusion has its rate as value, so a stopped one is not handed over as running. */
+export function createInfusionRow(infusion, { isActive, formatMinute }) {
+  const { drugName, rateEvents, firstRateEvent, lastRateEvent, highestRates, stopEvent } = infusion;
+  const lastRate = formatRate(lastRateEvent);
+  const rateDetails = [
+    describeFirstRate(firstRateEvent, formatMinute(firstRateEvent.occurredAt)),
+    rateEvents.length > 1 && TEXT.highest(formatList(highestRates.map(formatRate))),
+  ];
+  if (stopEvent) {
+    const stopDetail = TEXT.stoppedAt(formatMinute(stopEvent.occurredAt), lastRate);
+    return createRow(drugName, TEXT.stopped, [...rateDetails, stopDetail]);
+  }
+  const stateDetail = isActive ? TEXT.running : TEXT.runningAtCallEnd;
+  return createRow(drugName, lastRate, [...rateDetails, stateDetail]);
+}
+
+/** Returns a row for each drug that has the tally tallyName: 'given' or 'priorToCare'. */
+export function createTotalRows(doseTotals, tallyName, { formatMinute }) {
+  return doseTotals
+    .filter((total) => total[tallyName])
+    .map(({ drugName, [tallyName]: tally }) => {
+      const time = formatMinute(tally.lastEvent.occurredAt);
+      const repeatDetail = joinDetails(TEXT.repeatCount(tally.doseCount), TEXT.last(time));
+      const detail = tally.doseCount > 1 ? repeatDetail : time;
+      return createRow(drugName, MESSAGES.medications.describeTotal(tally), [detail]);
+    });
+}
+
+export function createArrestRows(arrest, context) {
+  return [
+    createRow(TEXT.firstRhythm, MESSAGES.cpr.rhythms[arrest.firstRhythm] ?? TEXT.notLogged),
+    createShockRow(arrest.shocks, context),
+    createEpinephrineRow(arrest.firstEpinephrineDose, context),
+    createRow(TEXT.cprTime, formatDuration(arrest.cprTimeMs)),
+    createOutcomeRow(arrest, context),
+  ];
+}
+
+/** A single event has its time as value. Repeated events have their count, and list their times. */
+export function createGroupRow(group, { events, formatMinute }) {
+  const describeEvent = (event) => joinDetails(describeEventValues(events, event), event.note);
+  if (group.events.length === 1) {
+    const [event] = group.events;
+    return createRow(group.label, formatMinute(event.occurredAt), [describeEvent(event)]);
+  }
+  const occurrences = group.events.map((event) =>
+    TEXT.occurrence(formatMinute(event.occurredAt), describeEvent(event)),
+  );
+  return createRow(group.label, TEXT.repeatCount(occurrences.length), [occurrences.join(', ')]);
+}
+
+function createRow(label, value, details = []) {
+  return { label, value, details: details.filter(Boolean) };
+}
+
+function describeFirstRate(event, time) {
+  if (event.isPriorToCare) return TEXT.alreadyRunning(time, formatRate(event));
+  if (event.kind === 'titrate') return TEXT.firstLogged(time, formatRate(event));
+  return TEXT.started(time, formatRate(event));
+}
+
+function createShockRow(shocks, { formatMinute }) {
+  if (shocks.length === 0) return createRow(TEXT.shocks, '0');
+  const firstTime = formatMinute(shocks[0].occurredAt);
+  const lastEnergy = MESSAGES.cpr.describeValue(shocks.at(-1));
+  const detail =
+    shocks.length === 1
+      ? joinDetails(firstTime, lastEnergy)
+      : joinDetails(TEXT.first(firstTime), lastEnergy && TEXT.last(lastEnergy));
+  return createRow(TEXT.shocks, String(shocks.length), [detail]);
+}
+
+function createEpinephrineRow(dose, { formatSecond }) {
+  if (!dose) return createRow(TEXT.firstEpinephrine, TEXT.notLogged);
+  const amount = dose.amount !== null && formatDose(dose);
+  return createRow(TEXT.firstEpinephrine, formatSecond(dose.occurredAt), [amount]);
+}
+
+function createOutcomeRow({ outcome, endedAt }, { isActive, formatSecond }) {
+  if (outcome !== 'ongoing') return createRow(TEXT.outcomes[outcome], formatSecond(endedAt));
+  return createRow(TEXT.outcome, isActive ? TEXT.inProgress : TEXT.runningAtCallEnd);
+}
