@@ -1,0 +1,80 @@
+import { findDueCue, getTickDelayMs } from '../cues';
+import { createRecord, toTimeMs } from './cprRecords';
+
+function findCueBetween(actions, previousSeconds, nowSeconds) {
+  const { cprSession } = createRecord(actions, nowSeconds);
+  return findDueCue(cprSession, toTimeMs(previousSeconds), toTimeMs(nowSeconds));
+}
+
+test.each([
+  [-1, 0, undefined],
+  [108, 109.999, undefined],
+  [109, 110, 'warning'],
+  [110, 111, undefined],
+  [119, 120, 'cycleEnd'],
+  [120, 121, undefined],
+  [50, 122, 'cycleEnd'],
+  [50, 122.001, undefined],
+])('a tick from %d s to %d s cues %s', (previousSeconds, nowSeconds, expectedKind) => {
+  expect(findCueBetween([['start', 0]], previousSeconds, nowSeconds)?.kind).toBe(expectedKind);
+});
+
+test('the cycleEnd cue names the cycle that ended', () => {
+  expect(findCueBetween([['start', 0]], 239, 240).cycleNumber).toBe(2);
+});
+
+test('a paused session has no cue', () => {
+  expect(
+    findCueBetween(
+      [
+        ['start', 0],
+        ['pause', 109],
+      ],
+      109,
+      110,
+    ),
+  ).toBeNull();
+});
+
+test('resuming inside the last 10 s does not repeat the warning', () => {
+  expect(
+    findCueBetween(
+      [
+        ['start', 0],
+        ['pause', 110.2],
+        ['resume', 130],
+      ],
+      129,
+      130,
+    ),
+  ).toBeNull();
+});
+
+test.each([
+  ['the countdown', [['start', 0.3]], 5.4, 900],
+  ['the countdown, exactly on a second', [['start', 0.3]], 5.3, 1000],
+  [
+    'a resumed countdown',
+    [
+      ['start', 0],
+      ['pause', 10.25],
+      ['resume', 20],
+    ],
+    20,
+    750,
+  ],
+  [
+    'the pause',
+    [
+      ['start', 0],
+      ['pause', 10.25],
+    ],
+    11,
+    250,
+  ],
+  ['the wall clock without CPR', [], 5.4, 600],
+])('the tick is aligned to %s', (_, actions, nowSeconds, expectedDelayMs) => {
+  expect(getTickDelayMs(createRecord(actions).cprSession, toTimeMs(nowSeconds))).toBe(
+    expectedDelayMs,
+  );
+});

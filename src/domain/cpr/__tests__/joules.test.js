@@ -1,0 +1,24 @@
+import { parseJoules } from '../joules';
+
+test.each([
+  ['200', 200],
+  [' 200 J ', 200],
+  ['050', 50],
+  ['200.0', 200],
+  ['1', 1],
+  ['999', 999],
+  [' ', null],
+])('accepts "%s" as %s', (text, expected) => {
+  expect(parseJoules(text)).toEqual({ value: expected });
+});
+
+test.each([
+  ['0', 'joulesOutOfRange'],
+  ['1000', 'joulesOutOfRange'],
+  ['1,000', 'joulesNotInteger'],
+  ['2.5', 'joulesNotInteger'],
+  ['-5', 'joulesNotInteger'],
+  ['2 J/kg', 'joulesNotInteger'],
+])('rejects "%s" with %s', (text, expectedCode) => {
+  expect(parseJoules(text).error.code).toBe(expectedCode);
+});
