@@ -69,3 +69,14 @@ export const DARK_PALETTE = {
     green: createTone('#7BD080', '#17301B'),
   },
 };
+
+/** Returns the hex of `colorName`: a token of `palette`, or a tone for its foreground. */
+export function resolveColor(palette, colorName) {
+  return palette.tones[colorName]?.foreground ?? palette[colorName];
+}
+
+/** Returns the background and border of a surface tinted with `toneName`. */
+export function getTintStyle(palette, toneName) {
+  const { tint, border } = palette.tones[toneName];
+  return { backgroundColor: tint, borderColor: border };
+}

@@ -86,7 +86,7 @@ function isTerminatingEvent({ action, kind }) {
 }
 
 function isSameSequence(event, draft) {
-  if (draft.type === 'cpr') return event.type === 'cpr' && event.action !== 'cycleEnd';
+  if (draft.type === 'cpr') return event.type === 'cpr';
   return (
     event.drugId === draft.drugId &&
     INFUSION_KINDS.includes(draft.kind) &&

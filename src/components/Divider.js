@@ -1,0 +1,14 @@
+import { StyleSheet, View } from 'react-native';
+
+import { SPACING } from '../constants';
+import useStyleSheet from '../hooks/useStyleSheet';
+
+/** The inset line between the rows of a card. */
+export default function Divider() {
+  return <View style={useStyleSheet(createStyles).line} />;
+}
+
+const createStyles = (palette) =>
+  StyleSheet.create({
+    line: { height: 1, marginHorizontal: SPACING.page, backgroundColor: palette.outline },
+  });

@@ -1,0 +1,79 @@
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { BORDER_WIDTH, CATEGORY_ICONS, getTintStyle, MAX_FONT_SCALE, RADIUS } from '../constants';
+import { getToneName } from '../domain/colors';
+import { formatDose } from '../domain/medications/format';
+import useFrame from '../hooks/useFrame';
+import usePalette from '../hooks/usePalette';
+import AppText from './AppText';
+import Icon from './Icon';
+import { getLabelFontSize, getTileMetrics } from './tileMetrics';
+
+/**
+ * The face of an EventButton in a grid of `columns`; the caller makes it pressable. Its lower
+ * corner shows `statusText` or `statusIcon`.
+ */
+export default function EventTile({ button, columns, statusText, statusIcon }) {
+  const palette = usePalette();
+  const { fontScale } = useWindowDimensions();
+  const metrics = getTileMetrics(useFrame().contentWidth, columns);
+  const tone = getToneName(button.color);
+  const labelScale = Math.min(fontScale, MAX_FONT_SCALE.fixedSlot);
+  const fontSize = getLabelFontSize(button.label, metrics, labelScale);
+  const sizeStyle = { minHeight: metrics.minHeight, paddingHorizontal: metrics.padding };
+
+  return (
+    <View style={[styles.tile, getTintStyle(palette, tone), sizeStyle]}>
+      <View style={styles.labels}>
+        <AppText
+          variant="tile"
+          allowFontScaling={false}
+          style={[styles.shrinkable, { fontSize, lineHeight: Math.round(fontSize * 1.2) }]}
+        >
+          {button.label}
+        </AppText>
+        {button.dosePreset && (
+          <AppText variant="captionStrong" isFixedSlot style={styles.shrinkable}>
+            {formatDose(button.dosePreset)}
+          </AppText>
+        )}
+      </View>
+      <View style={styles.footer}>
+        <Icon name={CATEGORY_ICONS[button.category]} size={18} color={tone} />
+        {statusIcon && <Icon name={statusIcon} size={18} color={tone} />}
+        {Boolean(statusText) && (
+          <AppText
+            variant="captionStrong"
+            color={tone}
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            allowFontScaling={false}
+            style={styles.shrinkable}
+          >
+            {statusText}
+          </AppText>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: {
+    flexGrow: 1,
+    justifyContent: 'space-between',
+    gap: 2,
+    paddingVertical: 9,
+    borderRadius: RADIUS.card,
+    borderWidth: BORDER_WIDTH,
+    userSelect: 'none',
+  },
+  labels: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 5 },
+  shrinkable: { flexShrink: 1, maxWidth: '100%' },
+  footer: {
+    height: 18,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
+});

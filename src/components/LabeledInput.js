@@ -1,0 +1,58 @@
+import { StyleSheet, View } from 'react-native';
+
+import { countCharacters, normalizeText } from '../domain/text';
+import AppText from './AppText';
+import ErrorText from './ErrorText';
+import InputFrame from './InputFrame';
+import ReminderHint from './ReminderHint';
+import SectionLabel from './SectionLabel';
+
+/**
+ * A text input with its label, error and optional identifying-data reminder. `maxLength` only
+ * drives the counter: longer text is kept, for the form to refuse with a message.
+ */
+export default function LabeledInput({
+  label,
+  value,
+  error,
+  maxLength,
+  hasReminder = false,
+  multiline = false,
+  ...frameProps
+}) {
+  return (
+    <View style={styles.field}>
+      <SectionLabel
+        label={label}
+        trailing={maxLength && <CharacterCounter text={value} maxLength={maxLength} />}
+      />
+      <InputFrame
+        aria-label={label}
+        value={value}
+        hasError={Boolean(error)}
+        multiline={multiline}
+        returnKeyType="done"
+        submitBehavior="blurAndSubmit"
+        inputStyle={multiline && styles.multiline}
+        {...frameProps}
+      />
+      <ErrorText text={error} />
+      {hasReminder && <ReminderHint />}
+    </View>
+  );
+}
+
+function CharacterCounter({ text, maxLength }) {
+  const length = countCharacters(normalizeText(text));
+
+  return (
+    <AppText variant="caption" color={length > maxLength ? 'red' : 'onSurfaceMuted'}>
+      {`${length}/${maxLength}`}
+    </AppText>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: 6 },
+  multiline: { minHeight: 64, maxHeight: 120, textAlignVertical: 'top' },
+});

@@ -1,0 +1,69 @@
+import { StyleSheet, View } from 'react-native';
+
+import { MAX_FONT_SCALE, SPACING } from '../constants';
+import { MINUTE_MS, SECOND_MS } from '../domain/time';
+import { MESSAGES } from '../i18n';
+import AppText from './AppText';
+import ErrorText from './ErrorText';
+import Icon from './Icon';
+import LabeledInput from './LabeledInput';
+import OptionButton from './OptionButton';
+
+const TIME_STEPS_MS = [-5 * MINUTE_MS, -MINUTE_MS, -10 * SECOND_MS, 10 * SECOND_MS, MINUTE_MS];
+
+/** Edits a time by steps or by typing. `input` comes from useTimeInput. */
+export default function TimeField({ label, input, hint, error = input.error }) {
+  const trailing = (
+    <View style={styles.trailing}>
+      <AppText variant="caption" color="onSurfaceMuted" isFixedSlot style={styles.hint}>
+        {hint}
+      </AppText>
+      <Icon name="keypad-outline" color="onSurfaceMuted" />
+    </View>
+  );
+
+  return (
+    <View role="group" style={styles.field}>
+      <LabeledInput
+        label={label}
+        value={input.text}
+        onChangeText={input.setText}
+        onSubmitEditing={() => input.commitTime()}
+        hasError={Boolean(error)}
+        inputMode="numeric"
+        selectTextOnFocus
+        maxFontSizeMultiplier={MAX_FONT_SCALE.fixedSlot}
+        inputStyle={styles.input}
+        trailing={trailing}
+      />
+      <ErrorText text={error} />
+      <View style={styles.steps}>
+        {TIME_STEPS_MS.map((stepMs) => (
+          <OptionButton
+            key={stepMs}
+            role="button"
+            label={MESSAGES.common.formatTimeStep(stepMs)}
+            onPress={() => input.commitTime(stepMs)}
+          />
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: SPACING.small },
+  input: { fontSize: 26, fontWeight: '700', fontVariant: ['tabular-nums'] },
+  // Drawn over the input, so that a touch on the hint or the icon focuses it.
+  trailing: {
+    position: 'absolute',
+    right: SPACING.medium,
+    maxWidth: '46%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.small,
+    pointerEvents: 'none',
+  },
+  hint: { flexShrink: 1, textAlign: 'right' },
+  steps: { flexDirection: 'row', gap: 6 },
+});

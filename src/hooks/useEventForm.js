@@ -1,0 +1,114 @@
+import { useState } from 'react';
+
+import { getCallBounds } from '../domain/calls';
+import { LIMITS } from '../domain/limits';
+import { parseOptionalText } from '../domain/text';
+import { formatClockTime } from '../domain/time';
+import { validateTimeInBounds } from '../domain/timeInput';
+import { formatError, MESSAGES } from '../i18n';
+import useOverlays from './useOverlays';
+import useServices from './useServices';
+import { useStores } from './useStores';
+import useTimeFormat from './useTimeFormat';
+import useTimeInput from './useTimeInput';
+
+const NOTE_RULE = { field: 'note', maxLength: LIMITS.noteLength };
+
+/**
+ * Holds the fields that every event sheet shares, and saves the event. `target` is
+ * `{ mode: 'log', callId, tapTimeMs }`, `{ mode: 'add', callId }` or `{ mode: 'edit', callId, event }`.
+ */
+export default function useEventForm(target) {
+  const { mode, callId, event } = target;
+  const { clock } = useServices();
+  const { calls } = useStores();
+  const { closeSheet, showDialog, showMessage } = useOverlays();
+
+  const [call] = useState(() => calls.getState().records[callId].call);
+  const getBounds = () => getCallBounds(call, clock.getNowMs());
+  const [initialMs] = useState(() => getInitialTimeMs(target, getBounds()));
+  const timeFormat = useTimeFormat(call);
+  const validate = (timeMs) => validateTimeInBounds(timeMs, getBounds());
+  const time = useTimeInput({ initialMs, getBounds, timeFormat, validate });
+
+  const initialNote = event?.note ?? '';
+  const [note, setNote] = useState(initialNote);
+  const [isPriorToCare, setIsPriorToCare] = useState(event?.isPriorToCare ?? false);
+  const [saveError, setSaveError] = useState(null);
+  const parsedNote = parseOptionalText(note, NOTE_RULE);
+  const noteError = parsedNote.error ? formatError(parsedNote.error) : null;
+
+  function writeEvent(draft, timeMs) {
+    const { logEvent, addEvent, editEvent } = calls.getState();
+    if (mode === 'log') return logEvent(draft, target.tapTimeMs, timeMs);
+    if (mode === 'add') return addEvent(callId, draft, timeMs);
+    return editEvent(callId, event.id, { ...draft, occurredAtMs: timeMs });
+  }
+
+  function reportOutcome(savedValue) {
+    if (mode === 'add') {
+      const clockTime = formatClockTime(savedValue.occurredAt, timeFormat);
+      showMessage(MESSAGES.eventEntry.formatAdded(savedValue.label, clockTime));
+    } else if (mode === 'edit' && event.documented) {
+      const editedEvent = savedValue.events.find(({ id }) => id === event.id);
+      if (!editedEvent.documented) showMessage(MESSAGES.eventEntry.documentedCleared);
+    }
+  }
+
+  /** Saves `draft` with the shared fields and closes the sheet. Returns false if refused. */
+  function save(draft) {
+    const committedTime = time.commitTime();
+    if (committedTime.error || parsedNote.error) return false;
+
+    const completeDraft = { ...draft, note: draft.note ?? parsedNote.value, isPriorToCare };
+    const result = writeEvent(completeDraft, committedTime.value);
+    setSaveError(result.error ?? null);
+    if (result.error) return false;
+
+    closeSheet();
+    reportOutcome(result.value);
+    return true;
+  }
+
+  function confirmDelete() {
+    showDialog({
+      icon: 'trash-outline',
+      title: MESSAGES.eventEntry.deleteTitle,
+      message: MESSAGES.eventEntry.formatDeleteMessage(
+        event.label,
+        formatClockTime(event.occurredAt, timeFormat),
+      ),
+      confirmLabel: MESSAGES.common.delete,
+      isDestructive: true,
+      onConfirm() {
+        calls.getState().deleteEvent(callId, event.id);
+        closeSheet();
+      },
+    });
+  }
+
+  return {
+    target,
+    call,
+    timeFormat,
+    time,
+    timeShiftMs: time.timeMs - initialMs,
+    note,
+    setNote,
+    noteError,
+    isPriorToCare,
+    setIsPriorToCare,
+    isDirty: time.isDirty || note !== initialNote,
+    /** The time or note error, for a sheet that shows those fields in a separate pane. */
+    detailsError: time.error ?? noteError,
+    /** The store's refusal of the last save. */
+    error: saveError && formatError(saveError, timeFormat),
+    save,
+    confirmDelete: mode === 'edit' ? confirmDelete : undefined,
+  };
+}
+
+function getInitialTimeMs({ mode, tapTimeMs, event }, bounds) {
+  if (mode === 'log') return tapTimeMs;
+  return mode === 'edit' ? Date.parse(event.occurredAt) : bounds.maxMs;
+}

@@ -1,0 +1,25 @@
+import { formatCount, formatList } from './grammar';
+
+export default {
+  callTime: 'Call time',
+  timeline: 'Timeline',
+  tabsLabel: 'Call sections',
+  tabs: { events: 'Events', meds: 'Meds', cpr: 'CPR' },
+  emptyGrid: 'Add your first button in Layouts.',
+  addButtons: 'Add buttons',
+  recentEvents: 'Last events',
+  noEvents: 'Your last five events will appear here.',
+  fromWatch: 'From watch',
+  holdHint: 'Hold a button to add a note or change its time.',
+  logWithDetails: 'Log with a note or time',
+  undo: 'Undo',
+  removed: 'Removed',
+  endCall: 'End call',
+  endCallTitle: 'End this call?',
+  endCallMessage: 'You can still add and correct events while you chart.',
+  formatStillRunning: (names) => `${formatList(names)} will be listed as running at call end.`,
+  formatLogged: (clockTime) => `Logged ${clockTime}`,
+  formatLastEvent: (title) => `Last: ${title}`,
+  formatUsageCount: (count) => `×${count}`,
+  formatSpokenUsage: (count, time) => `Logged ${formatCount(count, 'time')}, last at ${time}`,
+};
