@@ -1,4 +1,3 @@
-import { SECOND_MS } from '../time';
 import { advanceSession, getCycleEndMs } from './session';
 
 export const WARNING_THRESHOLD_MS = 10_000;
@@ -29,18 +28,4 @@ export function findDueCue(session, previousMs, nowMs) {
   const cue = getLatestCue(session, nowMs);
   const isDue = cue !== null && cue.timeMs > previousMs && nowMs - cue.timeMs <= MAX_CUE_DELAY_MS;
   return isDue ? cue : null;
-}
-
-/**
- * Returns the delay (1 to 1000 ms) from nowMs to the next whole second of the countdown or the
- * pause, or of the wall clock when session is null or in another state.
- */
-export function getTickDelayMs(session, nowMs) {
-  const phaseMs = (nowMs - getTickOriginMs(session)) % SECOND_MS;
-  return phaseMs < 0 ? -phaseMs : SECOND_MS - phaseMs;
-}
-
-function getTickOriginMs(session) {
-  if (session?.state === 'running') return getCycleEndMs(session);
-  return session?.state === 'paused' ? Date.parse(session.stateChangedAt) : 0;
 }
