@@ -1,0 +1,122 @@
+import { formatError } from '../../../i18n';
+import { COMMON_DRUGS } from '../../../i18n/commonDrugs';
+import { createDefaultConfig } from '../../config';
+import {
+  addDrugs,
+  deleteDrug,
+  findEpinephrineDrug,
+  isEpinephrineDose,
+  searchDrugs,
+  updateDrug,
+} from '../drugs';
+import {
+  createDose,
+  createDrug,
+  createStart,
+  EPINEPHRINE,
+  FENTANYL,
+  NOREPINEPHRINE,
+} from './fixtures';
+
+const blankConfig = createDefaultConfig('layout');
+const config = { ...blankConfig, drugs: [FENTANYL, EPINEPHRINE] };
+
+describe('addDrugs', () => {
+  test('normalizes the name and units', () => {
+    const drug = { id: 'new', name: ' Heparin ', defaultUnit: 'U', defaultRateUnit: 'u/h' };
+
+    expect(addDrugs(blankConfig, [drug]).value.drugs).toEqual([
+      { id: 'new', name: 'Heparin', defaultUnit: 'units', defaultRateUnit: 'units/hr' },
+    ]);
+  });
+
+  test.each([
+    ['  ', 'The name cannot be blank.'],
+    [' fentanyl ', 'Fentanyl is already in your list.'],
+    ['x'.repeat(41), 'The name is 1 character too long. The limit is 40.'],
+  ])('rejects the name %j', (name, expectedMessage) => {
+    expect(formatError(addDrugs(config, [createDrug(name)]).error)).toBe(expectedMessage);
+  });
+
+  test('rejects drug 201', () => {
+    const drugs = Array.from({ length: 200 }, (_, index) => createDrug(`Drug ${index}`));
+    const fullConfig = addDrugs(blankConfig, drugs).value;
+
+    expect(addDrugs(fullConfig, [FENTANYL]).error.code).toBe('drugLimitReached');
+  });
+
+  test('accepts every common drug unchanged', () => {
+    expect(addDrugs(blankConfig, COMMON_DRUGS).value.drugs).toEqual(COMMON_DRUGS);
+  });
+});
+
+describe('updateDrug', () => {
+  test('accepts a change of case in the same name', () => {
+    expect(updateDrug(config, FENTANYL.id, { name: 'fentaNYL' }).value.drugs[0].name).toBe(
+      'fentaNYL',
+    );
+  });
+
+  test('rejects the name of another drug', () => {
+    expect(updateDrug(config, FENTANYL.id, { name: 'EPINEPHRINE' }).error.code).toBe(
+      'drugNameTaken',
+    );
+  });
+});
+
+describe('deleteDrug', () => {
+  test('clears drugId and dosePreset of its shortcuts only', () => {
+    const dosePreset = { amount: 1, unit: 'mg', route: null };
+    const buttons = [
+      { drugId: FENTANYL.id, dosePreset },
+      { drugId: EPINEPHRINE.id, dosePreset },
+    ];
+
+    expect(deleteDrug({ ...config, buttons }, FENTANYL.id).value.buttons).toEqual([
+      { drugId: null, dosePreset: null },
+      buttons[1],
+    ]);
+  });
+
+  test('clears epinephrineDrugId', () => {
+    const settings = { ...config.settings, epinephrineDrugId: EPINEPHRINE.id };
+
+    expect(
+      deleteDrug({ ...config, settings }, EPINEPHRINE.id).value.settings.epinephrineDrugId,
+    ).toBeNull();
+  });
+});
+
+describe('findEpinephrineDrug', () => {
+  test.each(['Epinephrine', 'EPINEPHrine', 'adrenaline'])('matches the name %s', (name) => {
+    expect(findEpinephrineDrug([NOREPINEPHRINE, createDrug(name)], null).name).toBe(name);
+  });
+
+  test.each(['Norepinephrine', 'Noradrenaline', 'Epinephrine push dose'])(
+    'does not match %s',
+    (name) => {
+      expect(findEpinephrineDrug([createDrug(name)], null)).toBeNull();
+    },
+  );
+
+  test('prefers epinephrineDrugId to the name', () => {
+    const chosenDrug = createDrug('Epi 0.1 mg/mL');
+
+    expect(findEpinephrineDrug([EPINEPHRINE, chosenDrug], chosenDrug.id)).toBe(chosenDrug);
+  });
+});
+
+test.each([
+  ['a dose named Epinephrine', createDose(1, EPINEPHRINE, 1), true],
+  ['a dose of the chosen drug', createDose(1, createDrug('Epi'), 1), true],
+  ['a norepinephrine dose', createDose(1, NOREPINEPHRINE, 16), false],
+  ['an epinephrine infusion', createStart(1, EPINEPHRINE, 5), false],
+])('isEpinephrineDose classifies %s', (_, event, expected) => {
+  expect(isEpinephrineDose(event, 'epi')).toBe(expected);
+});
+
+test('search ignores case and accents', () => {
+  const ketamine = createDrug('Kétamine');
+
+  expect(searchDrugs([FENTANYL, ketamine], ' KETA')).toEqual([ketamine]);
+});
