@@ -29,14 +29,14 @@ export default {
       title: 'Nothing to summarize',
       message: 'Infusions, drug totals, CPR and key times appear here once the call has events.',
     },
-    missingCall: { title: 'This call is gone', message: 'It is no longer on this device.' },
+    missingCall: { title: 'Call deleted', message: 'It is no longer on this device.' },
   },
 
   markAll: {
     action: 'Mark all shown',
     title: (count) => `Mark ${formatCount(count, 'event')} as documented?`,
     message: 'Do this only when everything shown is in the patient care report.',
-    confirm: 'Mark documented',
+    confirm: 'Mark all',
   },
 
   addEvent: {

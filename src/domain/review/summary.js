@@ -6,7 +6,7 @@ import { getHighestRates, getInfusionCourses } from '../medications/infusions';
 import { getDoseTotals } from '../medications/totals';
 
 /**
- * Returns the hand-over facts of `record`. Every timeline event counts toward an infusion, a dose
+ * Returns the hand-over facts of `record`. Every entered event counts toward an infusion, a dose
  * total or an arrest, or else is in one of eventGroups, so the summary omits none.
  */
 export function summarizeCall(record, { nowMs, epinephrineDrugId }) {
@@ -25,7 +25,7 @@ export function summarizeCall(record, { nowMs, epinephrineDrugId }) {
     ...arrests.flatMap((arrest) => arrest.events.filter((event) => event.type === 'cpr')),
   ]);
   const remainingEvents = getTimeline(record.events).filter(
-    (event) => !isDoseEvent(event) && !summarizedEvents.has(event),
+    (event) => !isDoseEvent(event) && event.action !== 'cycleEnd' && !summarizedEvents.has(event),
   );
 
   return {

@@ -36,10 +36,10 @@ export function createRecord(entries, options = {}) {
   } = options;
   const startedAtMs = Date.parse(startedAt);
   const call = createCall({ id: 'call-1', startedAtMs, utcOffsetMinutes, layoutId: 'layout-1' });
-  const events = entries.map(({ seconds, ...draft }, index) => {
+  const events = entries.map(({ seconds, source, ...draft }, index) => {
     const timeMs = startedAtMs + seconds * SECOND_MS;
-    const id = `event-${index}`;
-    return createEvent(draft, { id, callId: call.id, occurredAtMs: timeMs, loggedAtMs: timeMs });
+    const times = { occurredAtMs: timeMs, loggedAtMs: timeMs };
+    return createEvent(draft, { id: `event-${index}`, callId: call.id, source, ...times });
   });
 
   const record = { ...createCallRecord({ ...call, label }), events };

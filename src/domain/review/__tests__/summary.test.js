@@ -67,3 +67,7 @@ test('a stop whose start was deleted is in eventGroups', () => {
 
   expect(groupSizes).toEqual([['Norepinephrine', 1]]);
 });
+
+test('a cycle end at the instant of ROSC is not in eventGroups', () => {
+  expect(getGroupSizes([createCprEntry(0, 'start'), createCprEntry(120, 'rosc')])).toEqual([]);
+});

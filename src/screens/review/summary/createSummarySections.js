@@ -71,7 +71,7 @@ function createRowContext({ call, events }, use24h) {
     getElapsedMs(call.startedAt, time) < DAY_MS ? '' : formatWithPattern(time, 'MMM D, ', call);
 
   return {
-    events,
+    callEvents: events,
     isActive: call.status === 'active',
     formatMinute: (time) => getDatePrefix(time) + formatShortTime(time, timeFormat),
     formatSecond: (time) => getDatePrefix(time) + formatClockTime(time, timeFormat),

@@ -6,6 +6,9 @@ import { describeEventValues } from '../reviewText';
 
 const TEXT = MESSAGES.review.summary;
 
+/** A larger group shows only its first and last time. The timeline has the others. */
+const MAX_LISTED_TIMES = 8;
+
 /** Only a running infusion has its rate as value, so a stopped one is not handed over as running. */
 export function createInfusionRow(infusion, { isActive, formatMinute }) {
   const { drugName, rateEvents, firstRateEvent, lastRateEvent, highestRates, stopEvent } = infusion;
@@ -44,17 +47,22 @@ export function createArrestRows(arrest, context) {
   ];
 }
 
-/** A single event has its time as value. Repeated events have their count, and list their times. */
-export function createGroupRow(group, { events, formatMinute }) {
-  const describeEvent = (event) => joinDetails(describeEventValues(events, event), event.note);
-  if (group.events.length === 1) {
-    const [event] = group.events;
-    return createRow(group.label, formatMinute(event.occurredAt), [describeEvent(event)]);
+/** A single event has its time as value. Repeated events have their count as value. */
+export function createGroupRow({ label, events }, { callEvents, formatMinute }) {
+  const formatEventTime = (event) => formatMinute(event.occurredAt);
+  const describeEvent = (event) => joinDetails(describeEventValues(callEvents, event), event.note);
+  const firstTime = formatEventTime(events[0]);
+  if (events.length === 1) return createRow(label, firstTime, [describeEvent(events[0])]);
+
+  const count = TEXT.repeatCount(events.length);
+  if (events.length > MAX_LISTED_TIMES) {
+    const lastTime = formatEventTime(events.at(-1));
+    return createRow(label, count, [joinDetails(TEXT.first(firstTime), TEXT.last(lastTime))]);
   }
-  const occurrences = group.events.map((event) =>
-    TEXT.occurrence(formatMinute(event.occurredAt), describeEvent(event)),
+  const times = events.map((event) =>
+    TEXT.occurrence(formatEventTime(event), describeEvent(event)),
   );
-  return createRow(group.label, TEXT.repeatCount(occurrences.length), [occurrences.join(', ')]);
+  return createRow(label, count, [times.join(', ')]);
 }
 
 function createRow(label, value, details = []) {

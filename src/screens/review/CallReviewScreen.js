@@ -1,0 +1,40 @@
+import { ActivityIndicator, StyleSheet } from 'react-native';
+
+import { EmptyState, ScreenContainer, ScreenHeader } from '../../components';
+import usePalette from '../../hooks/usePalette';
+import { MESSAGES } from '../../i18n';
+import UnreadableCall from '../recovery/UnreadableCall';
+import CallReview from './components/CallReview';
+import useOpenedCall from './hooks/useOpenedCall';
+
+export default function CallReviewScreen({ route }) {
+  const { callId } = route.params;
+  const palette = usePalette();
+  const { record, status, retryOpen } = useOpenedCall(callId);
+  if (status === 'open') return <CallReview key={callId} record={record} />;
+
+  return (
+    <ScreenContainer header={<ScreenHeader title={MESSAGES.review.title} />} isScrollable>
+      {status === 'loading' && (
+        <ActivityIndicator
+          size="large"
+          color={palette.tones.orange.foreground}
+          aria-label={MESSAGES.review.loading}
+          style={styles.spinner}
+        />
+      )}
+      {status === 'unreadable' && <UnreadableCall callId={callId} onRetry={retryOpen} />}
+      {status === 'missing' && (
+        <EmptyState
+          icon="trash-outline"
+          tone="slate"
+          {...MESSAGES.review.emptyStates.missingCall}
+        />
+      )}
+    </ScreenContainer>
+  );
+}
+
+const styles = StyleSheet.create({
+  spinner: { flex: 1 },
+});

@@ -1,0 +1,47 @@
+import { memo } from 'react';
+
+import { IconButton, ScreenHeader } from '../../../components';
+import { isDateDifferent } from '../../../domain/review/timelineRows';
+import { formatShortTime, formatUtcOffset, formatWithPattern } from '../../../domain/time';
+import useTimeFormat from '../../../hooks/useTimeFormat';
+import { MESSAGES } from '../../../i18n';
+import { joinDetails } from '../../../i18n/grammar';
+import useCallMenu from '../hooks/useCallMenu';
+import useExportMenu from '../hooks/useExportMenu';
+
+export default memo(function ReviewHeader({ call }) {
+  const timeFormat = useTimeFormat(call);
+  const { isExporting, openExportMenu } = useExportMenu(call.id);
+  const openCallMenu = useCallMenu(call);
+
+  const subtitle = joinDetails(
+    formatCallPeriod(call, timeFormat),
+    formatUtcOffset(call.utcOffsetMinutes),
+  );
+  const actions = (
+    <>
+      <IconButton
+        icon={isExporting ? 'hourglass-outline' : 'share-outline'}
+        label={MESSAGES.review.export.action}
+        disabled={isExporting}
+        onPress={openExportMenu}
+      />
+      <IconButton
+        icon="ellipsis-horizontal"
+        label={MESSAGES.common.moreActions}
+        onPress={openCallMenu}
+      />
+    </>
+  );
+
+  return <ScreenHeader title={call.label} subtitle={subtitle} actions={actions} />;
+});
+
+/** Returns "Jan 8 · 09:14–10:20", "Jan 8 · 09:14–now" or "Jan 8–Jan 9 · 23:40–00:25". */
+function formatCallPeriod({ startedAt, endedAt }, timeFormat) {
+  const formatDay = (time) => formatWithPattern(time, 'MMM D', timeFormat);
+  const spansDates = endedAt !== null && isDateDifferent(startedAt, endedAt, timeFormat);
+  const dates = spansDates ? `${formatDay(startedAt)}–${formatDay(endedAt)}` : formatDay(startedAt);
+  const endTime = endedAt ? formatShortTime(endedAt, timeFormat) : MESSAGES.review.now;
+  return joinDetails(dates, `${formatShortTime(startedAt, timeFormat)}–${endTime}`);
+}

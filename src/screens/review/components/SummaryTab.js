@@ -1,0 +1,119 @@
+import { SectionList, StyleSheet, View } from 'react-native';
+
+import { AppText, Card, EmptyState, Icon } from '../../../components';
+import { BORDER_WIDTH, CATEGORY_ICONS, RADIUS, SPACING } from '../../../constants';
+import { useClockStore, useConfigStore } from '../../../hooks/useStores';
+import useStyleSheet from '../../../hooks/useStyleSheet';
+import { MESSAGES } from '../../../i18n';
+import { createSummarySections } from '../summary/createSummarySections';
+
+const SECTION_ICONS = {
+  infusions: 'water-outline',
+  medications: CATEGORY_ICONS.medication,
+  arrest: CATEGORY_ICONS.cpr,
+  procedures: CATEGORY_ICONS.procedure,
+  priorToCare: 'play-back-outline',
+  otherEvents: CATEGORY_ICONS.event,
+};
+
+/** Fills a phone screen in the first render. Section headers and footers count as items. */
+const INITIAL_ITEM_COUNT = 24;
+
+export default function SummaryTab({ record }) {
+  const styles = useStyleSheet(createStyles);
+  const settings = useConfigStore((state) => state.settings);
+
+  // Only a running CPR time depends on nowMs, so other calls do not follow the clock tick.
+  const isCprRunning = record.call.status === 'active' && record.cprSession.state === 'running';
+  const nowMs = useClockStore((state) => (isCprRunning ? state.nowMs : 0));
+  const sections = createSummarySections(record, { nowMs, settings });
+
+  if (sections.length === 0) {
+    return (
+      <Card style={styles.emptyCard}>
+        <EmptyState icon="reader-outline" {...MESSAGES.review.emptyStates.summary} />
+      </Card>
+    );
+  }
+
+  // A card is drawn in three parts so that the rows inside it are virtualized.
+  return (
+    <SectionList
+      sections={sections.map(({ name, title, rows }) => ({ name, title, data: rows }))}
+      renderSectionHeader={({ section }) => (
+        <CardHeader name={section.name} title={section.title} />
+      )}
+      renderItem={({ item }) => <SummaryRow {...item} />}
+      renderSectionFooter={() => <View style={[styles.cardPart, styles.footer]} />}
+      stickySectionHeadersEnabled={false}
+      initialNumToRender={INITIAL_ITEM_COUNT}
+      tabIndex={0}
+    />
+  );
+}
+
+function CardHeader({ name, title }) {
+  const styles = useStyleSheet(createStyles);
+
+  return (
+    <View style={[styles.cardPart, styles.header]}>
+      <Icon name={SECTION_ICONS[name]} color="orange" />
+      <AppText variant="action" role="heading" style={styles.texts}>
+        {title}
+      </AppText>
+    </View>
+  );
+}
+
+function SummaryRow({ label, details, value }) {
+  const styles = useStyleSheet(createStyles);
+
+  return (
+    <View accessible style={[styles.cardPart, styles.row]}>
+      <View style={styles.texts}>
+        <AppText style={styles.label}>{label}</AppText>
+        {details.map((detail) => (
+          <AppText key={detail} variant="caption" color="onSurfaceMuted">
+            {detail}
+          </AppText>
+        ))}
+      </View>
+      <AppText variant="rowTitle" style={styles.value}>
+        {value}
+      </AppText>
+    </View>
+  );
+}
+
+const createStyles = (palette) =>
+  StyleSheet.create({
+    emptyCard: { flex: 1 },
+    cardPart: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: SPACING.small,
+      paddingHorizontal: SPACING.page,
+      borderLeftWidth: BORDER_WIDTH,
+      borderRightWidth: BORDER_WIDTH,
+      borderColor: palette.outline,
+      backgroundColor: palette.surface,
+    },
+    header: {
+      paddingTop: SPACING.page,
+      paddingBottom: SPACING.tiny,
+      borderTopWidth: BORDER_WIDTH,
+      borderTopLeftRadius: RADIUS.card,
+      borderTopRightRadius: RADIUS.card,
+    },
+    row: { paddingVertical: 5 },
+    footer: {
+      height: RADIUS.card,
+      marginBottom: SPACING.small,
+      borderBottomWidth: BORDER_WIDTH,
+      borderBottomLeftRadius: RADIUS.card,
+      borderBottomRightRadius: RADIUS.card,
+    },
+    texts: { flex: 1 },
+    label: { fontWeight: '500' },
+    value: { maxWidth: '50%', textAlign: 'right' },
+  });
