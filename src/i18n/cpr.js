@@ -35,6 +35,97 @@ export default {
   describeEvent: (event) =>
     joinDetails(describeValue(event), event.cycleNumber > 0 && formatCycle(event.cycleNumber)),
 
+  timer: {
+    name: 'CPR',
+    countdownLabel: 'Cycle time left',
+    pauseLabel: 'Time paused',
+    roscLabel: 'Time since ROSC',
+    stopLabel: 'Time since CPR stopped',
+    ready: 'Ready',
+    cycleLength: 'per cycle',
+    leftInCycle: 'left in cycle',
+    cycleEnding: 'Cycle ending',
+    paused: 'Paused',
+    rosc: 'ROSC',
+    sinceRosc: 'since ROSC',
+    stopped: 'Stopped',
+    sinceStop: 'since stop',
+    pausedName: 'CPR paused',
+  },
+  totalTime: 'Total CPR time',
+  sinceEpinephrine: 'Since epinephrine',
+  shocks: 'Shocks',
+  noValue: '–',
+  noneLogged: 'None logged',
+  metronome: 'Metronome',
+  metronomeMuted: 'Sound is off in Settings, so the metronome is silent.',
+
+  epinephrine: 'Epinephrine',
+  repeat: 'Repeat',
+  nothingToRepeat: 'No dose yet',
+  joulesMissing: 'No joules entered',
+  formatLastValue: (value) => `Last ${value}`,
+  formatDoseCount: (count) => `×${count}`,
+
+  otherJoules: 'Other…',
+  shockEnergy: 'Shock energy',
+  joules: 'Joules',
+  optional: 'Optional',
+  rhythmDescriptions: {
+    VF: 'Ventricular fibrillation',
+    pVT: 'Pulseless VT',
+    PEA: 'Pulseless electrical activity',
+  },
+
+  idleHint: 'Cues at 10 s left and at the end of each cycle',
+  formatStarted: (time) => `CPR started ${time}`,
+  formatFirstRhythm: (rhythm) => `first rhythm ${RHYTHM_NAMES[rhythm]}`,
+  formatOutcome: { rosc: (time) => `ROSC ${time}`, idle: (time) => `stopped ${time}` },
+  clockBehind: 'The device clock moved back. The timer and cues are on hold; logging still works.',
+  inactivity: {
+    question: 'No entry for an hour. Is CPR still running?',
+    yes: 'Yes',
+    no: 'No',
+  },
+
+  stopDialog: {
+    title: 'Stop CPR?',
+    message: 'This ends the arrest without ROSC. The call stays open.',
+  },
+
+  cues: {
+    warning: (cycleNumber) => `10 s left in cycle ${cycleNumber}`,
+    cycleEnd: (cycleNumber) => `Cycle ${cycleNumber} ended`,
+  },
+
+  eventSheet: {
+    addTitle: 'Add CPR event',
+    endTitle: 'When did CPR end?',
+    action: 'CPR event',
+    formatCycleEndNotice: (time) => `Ended at ${time}. This time follows the CPR timer.`,
+  },
+
+  settings: {
+    title: 'CPR',
+    cycleLength: 'Cycle length',
+    formatSeconds: (seconds) => `${seconds} s`,
+    formatSecondsRange: ({ min, max }) => `${min}–${max} s`,
+    seconds: 'Seconds',
+    metronomeRate: 'Metronome rate',
+    formatRateRange: ({ min, max }) => `${min}–${max} a minute`,
+    beatsPerMinute: 'Beats a minute',
+    formatDecrease: (label) => `Decrease ${label.toLowerCase()}`,
+    formatIncrease: (label) => `Increase ${label.toLowerCase()}`,
+    pendingCycleLength: 'The new length applies to cycles that begin after you next resume CPR.',
+    sound: 'Sound',
+    soundOnDescription: 'Cues and metronome',
+    soundOffDescription: 'Cues still vibrate and show on screen',
+    testCues: 'Test the cues',
+    cueNames: { warning: '10 s left', cycleEnd: 'Cycle end' },
+    notificationsOff: 'Notifications are off. Cycle cues work only while the app is open.',
+    turnOn: 'Turn on',
+  },
+
   notification: {
     title: (cycleNumber) => `CPR cycle ${cycleNumber} ended`,
     body: (cycleNumber) => `The timer is running cycle ${cycleNumber + 1}.`,
@@ -43,7 +134,9 @@ export default {
   },
 
   errors: {
-    joulesNotInteger: () => 'Enter the energy as a whole number of joules, like 200.',
-    joulesOutOfRange: ({ min, max }) => `The energy must be between ${min} and ${max} J.`,
+    notWholeNumber: ({ min, max }) => `Enter a whole number from ${min} to ${max}.`,
+    wholeNumberOutOfRange: ({ min, max }) => `The value must be between ${min} and ${max}.`,
+    cprActionMissing: () => 'Choose what happened.',
+    rhythmMissing: () => 'Choose a rhythm.',
   },
 };

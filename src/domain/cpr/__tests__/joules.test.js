@@ -13,12 +13,12 @@ test.each([
 });
 
 test.each([
-  ['0', 'joulesOutOfRange'],
-  ['1000', 'joulesOutOfRange'],
-  ['1,000', 'joulesNotInteger'],
-  ['2.5', 'joulesNotInteger'],
-  ['-5', 'joulesNotInteger'],
-  ['2 J/kg', 'joulesNotInteger'],
+  ['0', 'wholeNumberOutOfRange'],
+  ['1000', 'wholeNumberOutOfRange'],
+  ['1,000', 'notWholeNumber'],
+  ['2.5', 'notWholeNumber'],
+  ['-5', 'notWholeNumber'],
+  ['2 J/kg', 'notWholeNumber'],
 ])('rejects "%s" with %s', (text, expectedCode) => {
   expect(parseJoules(text).error.code).toBe(expectedCode);
 });

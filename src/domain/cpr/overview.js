@@ -1,0 +1,20 @@
+import { getTimeline } from '../events';
+import { isEpinephrineDose } from '../medications/drugs';
+import { isArrestEvent } from './episodes';
+
+/** Returns the shock, rhythm and epinephrine figures of a call. */
+export function getCprOverview(record, epinephrineDrugId) {
+  const timeline = getTimeline(record.events);
+  const shocks = timeline.filter((event) => event.action === 'shock');
+  // A push dose outside an arrest must not read as the last arrest dose.
+  const epinephrineDoses = timeline.filter(
+    (event) => isEpinephrineDose(event, epinephrineDrugId) && isArrestEvent(record, event),
+  );
+  return {
+    shockCount: shocks.length,
+    lastShock: shocks.at(-1) ?? null,
+    lastRhythm: timeline.findLast((event) => event.action === 'rhythm')?.rhythm ?? null,
+    epinephrineCount: epinephrineDoses.length,
+    lastEpinephrineAt: epinephrineDoses.at(-1)?.occurredAt ?? null,
+  };
+}

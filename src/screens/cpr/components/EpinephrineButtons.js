@@ -1,0 +1,45 @@
+import { createRepeatDraft } from '../../../domain/medications/drafts';
+import { findEpinephrineDrug } from '../../../domain/medications/drugs';
+import { formatDose } from '../../../domain/medications/format';
+import { findRepeatableDose } from '../../../domain/medications/prefill';
+import useLogEvent from '../../../hooks/useLogEvent';
+import useOverlays from '../../../hooks/useOverlays';
+import { useConfigStore } from '../../../hooks/useStores';
+import { MESSAGES } from '../../../i18n';
+import EpinephrineSheet from '../../medications/EpinephrineSheet';
+import CprButton from './CprButton';
+
+/** "Epinephrine", which opens the medication sheet, and its one-tap "Repeat". */
+export default function EpinephrineButtons({ record, doseCount }) {
+  const { openSheet } = useOverlays();
+  const logEvent = useLogEvent();
+  const drug = useConfigStore(({ drugs, settings }) =>
+    findEpinephrineDrug(drugs, settings.epinephrineDrugId),
+  );
+  const lastDose = drug && findRepeatableDose(record, drug.id);
+
+  function openEpinephrineSheet(tapTimeMs) {
+    openSheet(EpinephrineSheet, { target: { mode: 'log', callId: record.call.id, tapTimeMs } });
+  }
+
+  return (
+    <>
+      <CprButton
+        label={MESSAGES.cpr.epinephrine}
+        detail={doseCount > 0 && MESSAGES.cpr.formatDoseCount(doseCount)}
+        icon="medkit-outline"
+        tone="purple"
+        onPress={openEpinephrineSheet}
+      />
+      <CprButton
+        label={MESSAGES.cpr.repeat}
+        detail={lastDose ? drug.name : MESSAGES.cpr.nothingToRepeat}
+        detailSuffix={lastDose && formatDose({ amount: lastDose.amount, unit: lastDose.unit })}
+        icon="repeat"
+        tone="purple"
+        disabled={!lastDose}
+        onPress={(tapTimeMs) => logEvent(createRepeatDraft(drug, lastDose), tapTimeMs)}
+      />
+    </>
+  );
+}
