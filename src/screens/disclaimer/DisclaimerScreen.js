@@ -1,0 +1,46 @@
+import { StyleSheet, View } from 'react-native';
+
+import { AppText, Button, Logo, ScreenContainer } from '../../components';
+import { SPACING } from '../../constants';
+import { toIsoString } from '../../domain/time';
+import useFrame from '../../hooks/useFrame';
+import { useConfigStore, usePermissionStore } from '../../hooks/useStores';
+import { MESSAGES } from '../../i18n';
+import DisclaimerStatements from './components/DisclaimerStatements';
+
+export default function DisclaimerScreen() {
+  const { isCompact } = useFrame();
+  const updateSettings = useConfigStore((state) => state.updateSettings);
+  const promptPermission = usePermissionStore((state) => state.promptNotificationPermission);
+
+  // The system prompt appears now, so that it never interrupts a call.
+  function acceptDisclaimer(tapTimeMs) {
+    updateSettings({ disclaimerAcceptedAt: toIsoString(tapTimeMs) });
+    promptPermission();
+  }
+
+  return (
+    <ScreenContainer
+      isScrollable
+      footer={<Button label={MESSAGES.disclaimer.accept} onPress={acceptDisclaimer} />}
+    >
+      <View style={[styles.content, { gap: isCompact ? SPACING.medium : SPACING.huge }]}>
+        <View style={[styles.brand, { gap: isCompact ? SPACING.tiny : SPACING.medium }]}>
+          <Logo size={isCompact ? 52 : 80} />
+          <AppText variant="timer" role="heading" isFixedSlot>
+            {MESSAGES.common.appName}
+          </AppText>
+          <AppText color="onSurfaceVariant" isCentered>
+            {MESSAGES.disclaimer.tagline}
+          </AppText>
+        </View>
+        <DisclaimerStatements />
+      </View>
+    </ScreenContainer>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, justifyContent: 'center' },
+  brand: { alignItems: 'center' },
+});

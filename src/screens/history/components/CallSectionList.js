@@ -1,0 +1,100 @@
+import { memo, useCallback, useMemo, useRef } from 'react';
+import { SectionList, StyleSheet, View } from 'react-native';
+
+import { Divider, SectionLabel } from '../../../components';
+import { BORDER_WIDTH, RADIUS, SPACING } from '../../../constants';
+import useStyleSheet from '../../../hooks/useStyleSheet';
+import { MESSAGES } from '../../../i18n';
+import { groupEntries } from '../callSections';
+import CallRow from './CallRow';
+import DeletableCallRow from './DeletableCallRow';
+
+const INITIAL_ROW_COUNT = 12;
+const MOUNTED_VIEWPORT_COUNT = 5;
+
+/** A virtualized list of `entries`, with one card a month. */
+export default memo(function CallSectionList({ entries }) {
+  const styles = useStyleSheet(createStyles);
+  const sections = useMemo(() => groupEntries(entries), [entries]);
+  const lastSwipedRowRef = useRef(null);
+
+  const closeOtherRow = useCallback((swipeableRef) => {
+    const previousRef = lastSwipedRowRef.current;
+    if (previousRef !== swipeableRef) previousRef?.current?.close();
+    lastSwipedRowRef.current = swipeableRef;
+  }, []);
+
+  function renderHeader({ section }) {
+    const { sectionTitles, formatMonth } = MESSAGES.history;
+    const label = sectionTitles[section.key] ?? formatMonth(section.data[0]);
+    return <SectionLabel label={label} style={styles.header} />;
+  }
+
+  function renderCell({ item, index, section }) {
+    return (
+      <CallCell
+        entry={item}
+        isFirst={index === 0}
+        isLast={index === section.data.length - 1}
+        onSwipeStart={closeOtherRow}
+      />
+    );
+  }
+
+  return (
+    <SectionList
+      sections={sections}
+      renderSectionHeader={renderHeader}
+      renderItem={renderCell}
+      initialNumToRender={INITIAL_ROW_COUNT}
+      windowSize={MOUNTED_VIEWPORT_COUNT}
+      stickySectionHeadersEnabled
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      style={styles.list}
+      contentContainerStyle={styles.content}
+    />
+  );
+});
+
+// A virtualized section has no container, so each cell draws its part of the card.
+const CallCell = memo(function CallCell({ entry, isFirst, isLast, onSwipeStart }) {
+  const styles = useStyleSheet(createStyles);
+
+  return (
+    <View style={[styles.cell, isFirst && styles.firstCell, isLast && styles.lastCell]}>
+      {!isFirst && <Divider />}
+      {entry.status === 'active' ? (
+        <CallRow entry={entry} />
+      ) : (
+        <DeletableCallRow entry={entry} onSwipeStart={onSwipeStart} />
+      )}
+    </View>
+  );
+});
+
+const createStyles = (palette) =>
+  StyleSheet.create({
+    // The list spans the page padding, which keeps the scroll indicator off the cards.
+    list: { marginHorizontal: -SPACING.page },
+    content: { paddingHorizontal: SPACING.page },
+    header: { paddingBottom: SPACING.small, backgroundColor: palette.pageBackground },
+    cell: {
+      overflow: 'hidden',
+      borderLeftWidth: BORDER_WIDTH,
+      borderRightWidth: BORDER_WIDTH,
+      borderColor: palette.outline,
+      backgroundColor: palette.surface,
+    },
+    firstCell: {
+      borderTopWidth: BORDER_WIDTH,
+      borderTopLeftRadius: RADIUS.card,
+      borderTopRightRadius: RADIUS.card,
+    },
+    lastCell: {
+      marginBottom: SPACING.page,
+      borderBottomWidth: BORDER_WIDTH,
+      borderBottomLeftRadius: RADIUS.card,
+      borderBottomRightRadius: RADIUS.card,
+    },
+  });

@@ -1,0 +1,72 @@
+import { StyleSheet, View } from 'react-native';
+
+import {
+  CardList,
+  ListRow,
+  Notice,
+  OptionGroup,
+  SectionLabel,
+  SwitchField,
+} from '../../../components';
+import { CATEGORIES } from '../../../domain/events';
+import { changeCategory } from '../../../domain/layouts/buttonForm';
+import { formatDose } from '../../../domain/medications/format';
+import { MESSAGES } from '../../../i18n';
+import ColorField from './ColorField';
+
+const CATEGORY_OPTIONS = CATEGORIES.map((value) => ({
+  value,
+  label: MESSAGES.common.categories[value],
+}));
+
+/** The button editor's controls below the label. `onChange` receives the whole changed `fields`. */
+export default function ButtonOptions({ fields, drug, onChange, onEditDrug, onEditDosePreset }) {
+  const { layouts } = MESSAGES;
+  const isShortcut = fields.category === 'medication';
+
+  return (
+    <>
+      <View style={styles.field}>
+        <SectionLabel label={layouts.category} />
+        <OptionGroup
+          label={layouts.category}
+          options={CATEGORY_OPTIONS}
+          value={fields.category}
+          onChange={(category) => onChange(changeCategory(fields, category))}
+          isWrapped
+        />
+        {fields.category === 'cpr' && <Notice text={layouts.cprNotice} tone="slate" />}
+      </View>
+      <CardList>
+        {isShortcut && (
+          <ListRow
+            title={layouts.medication}
+            subtitle={drug ? null : layouts.noDrugHint}
+            value={drug?.name ?? layouts.chooseMedication}
+            onPress={onEditDrug}
+          />
+        )}
+        {isShortcut && drug && (
+          <ListRow
+            title={layouts.dosePreset}
+            value={fields.dosePreset ? formatDose(fields.dosePreset) : layouts.noDosePreset}
+            onPress={onEditDosePreset}
+          />
+        )}
+        <SwitchField
+          label={layouts.showOnWatch}
+          value={fields.showOnWatch}
+          onChange={(showOnWatch) => onChange({ ...fields, showOnWatch })}
+        />
+      </CardList>
+      <View style={styles.field}>
+        <SectionLabel label={layouts.color} />
+        <ColorField value={fields.color} onChange={(color) => onChange({ ...fields, color })} />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: 6 },
+});
