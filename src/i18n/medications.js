@@ -6,7 +6,7 @@ import {
   formatRate,
   formatRateChange,
 } from '../domain/medications/format';
-import { formatCount } from './grammar';
+import { formatCount, joinDetails } from './grammar';
 
 const AMOUNT_NOT_ENTERED = 'Amount not entered';
 const ALREADY_RUNNING = 'Already running';
@@ -25,6 +25,8 @@ const EVENT_TITLES = {
   infusionStop: 'Infusion stopped',
 };
 
+const SAVE_VERBS = { log: 'Log', add: 'Add', edit: 'Save' };
+const KIND_QUALIFIERS = { bolus: 'bolus', infusionStart: 'infusion', infusionStop: 'stopped' };
 const FIELD_NAMES = { unit: 'unit', rateUnit: 'rate unit', route: 'route' };
 
 /** Returns the dose or rate of event, or null for a stop. */
@@ -42,11 +44,15 @@ function isAlreadyRunning(event) {
 
 export default {
   kinds: KIND_LABELS,
+  fields: { amount: 'Amount', rate: 'Rate', unit: 'Unit', rateUnit: 'Rate unit', route: 'Route' },
+  amountNotEntered: AMOUNT_NOT_ENTERED,
+  alreadyRunning: ALREADY_RUNNING,
+  epinephrine: 'Epinephrine',
   drugCount: (count) => formatCount(count, 'medication'),
 
   describeEvent(event, previousRateEvent) {
     const title = isAlreadyRunning(event) ? ALREADY_RUNNING : EVENT_TITLES[event.kind];
-    return [title, describeValues(event, previousRateEvent)].filter(Boolean).join(' · ');
+    return joinDetails(title, describeValues(event, previousRateEvent));
   },
 
   describeEventBriefly(event, previousRateEvent) {
@@ -60,6 +66,104 @@ export default {
     if (amounts.length === 0) return AMOUNT_NOT_ENTERED;
     const total = formatAmounts(amounts);
     return missingAmountCount > 0 ? `${total} + ${missingAmountCount} without amount` : total;
+  },
+
+  tab: {
+    runningInfusions: 'Running infusions',
+    stoppedInfusions: 'Stopped infusions',
+    givenThisCall: 'Given this call',
+    logMedication: 'Log medication',
+    emptyTitle: 'No medications yet',
+    emptyMessage: 'Doses and running infusions appear here, ready to repeat, titrate or stop.',
+    started: 'Started',
+    titrated: 'Titrated',
+    restart: 'Restart',
+    repeat: 'Repeat',
+    logDose: 'Log dose',
+    enterAmount: 'Enter amount',
+    formatRepeatedTotal: (doseCount, total, isComplete) =>
+      joinDetails(`×${doseCount}`, isComplete ? `${total} total` : total),
+    formatLastRate: (rate) => `Was ${rate}`,
+    formatPriorTotal: (total) => `Before our care: ${total}`,
+  },
+
+  sheet: {
+    kind: 'Kind of entry',
+    timeAndNote: 'Time and note',
+    next: 'Next',
+    stopTitle: 'Stop this infusion',
+    decimalPoint: 'Decimal point',
+    backspace: 'Backspace',
+    fromEarlierCall: 'From an earlier call',
+    fromPreset: 'This button’s one-tap dose',
+    notRunning: 'Not running at this time',
+    formatDrugControl: (name) => `${name}, change medication`,
+    formatTimeControl: (time) => `${time}, time and note`,
+    formatLastGiven: (time) => `Last given ${time}`,
+    formatLastRate: (time) => `Last rate, set ${time}`,
+    formatRunning: (rate, time) => `Running at ${rate} since ${time}`,
+    formatStep: (delta) => `${delta < 0 ? '−' : '+'}${formatQuantity(Math.abs(delta))}`,
+    formatAtTime: (time) => `At ${time}`,
+
+    /** values is undefined while the entry is incomplete. */
+    formatSaveLabel({ mode, drugName, values, previousRateEvent }) {
+      const details = values
+        ? [KIND_QUALIFIERS[values.kind], describeValues(values, previousRateEvent)]
+        : [];
+      return [SAVE_VERBS[mode], drugName, ...details].filter(Boolean).join(' ');
+    },
+  },
+
+  choices: {
+    more: 'More…',
+    none: 'None',
+    use: 'Use',
+    formatMore: (field) => `More… ${FIELD_NAMES[field]}s`,
+    formatOther: (field) => `Other ${FIELD_NAMES[field]}`,
+    formatUse: (choice) => `Use ${choice}`,
+  },
+
+  picker: {
+    title: 'Choose medication',
+    search: 'Search medications',
+    thisCall: 'This call',
+    yourList: 'Your list',
+    common: 'Add from common medications',
+    deleted: 'No longer in your list',
+    formatNoMatch: (query) => `No medication matches “${query}”.`,
+    formatAdd: (name) => `Add ${name}`,
+    formatSuggestion: (name) =>
+      `${name} is not in your list. Add it, or choose your name for it. Your choice is kept for next time.`,
+  },
+
+  preset: { confirm: 'Use this dose', remove: 'Remove' },
+
+  list: {
+    title: 'Medication list',
+    add: 'Add medication',
+    pickCommon: 'Pick from common medications',
+    emptyTitle: 'No medications yet',
+    emptyMessage: 'Add the medications you carry, so a dose takes only a few taps on a call.',
+    commonTitle: 'Common medications',
+    commonSubtitle: 'Names and units only. You can edit both.',
+    formatAddCount: (count) =>
+      count === 0 ? 'Add medications' : `Add ${formatCount(count, 'medication')}`,
+  },
+
+  editor: {
+    newTitle: 'New medication',
+    editTitle: 'Edit medication',
+    name: 'Name',
+    defaultUnit: 'Default unit',
+    defaultRateUnit: 'Default rate unit',
+    optional: 'Optional',
+    isEpinephrine: 'Use for Epinephrine in CPR',
+    delete: 'Delete medication',
+    formatDeleteTitle: (name) => `Delete ${name}?`,
+    deleteMessage:
+      'Logged entries are kept, and a running infusion can still be titrated and stopped.',
+    formatShortcutNotice: (count) =>
+      `${formatCount(count, 'shortcut button')} will log a plain event, without a dose.`,
   },
 
   errors: {

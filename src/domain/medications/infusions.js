@@ -42,6 +42,12 @@ export function getRunningInfusions(events) {
   return replayInfusions(events).runningCourses;
 }
 
+/** Returns the last course of each drug that is no longer running. */
+export function getStoppedInfusions(events) {
+  const lastCourses = new Map(getInfusionCourses(events).map((course) => [course.drugId, course]));
+  return [...lastCourses.values()].filter((course) => course.stopEvent);
+}
+
 /** Returns the start or titration that was in effect just before event, or null. */
 export function getPreviousRateEvent(events, event) {
   return replayInfusions(events).previousRateEvents.get(event.id) ?? null;

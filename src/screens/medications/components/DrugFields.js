@@ -1,0 +1,57 @@
+import { StyleSheet, View } from 'react-native';
+
+import { AppText, LabeledInput, SectionLabel } from '../../../components';
+import { LIMITS } from '../../../domain/limits';
+import { MESSAGES } from '../../../i18n';
+import ChoiceList from './ChoiceList';
+import ChoiceRow from './ChoiceRow';
+
+const DRUG_KEYS = { unit: 'defaultUnit', rateUnit: 'defaultRateUnit' };
+
+/** Name and default units, bound to `form` from useDrugForm. */
+export default function DrugFields({ form }) {
+  const messages = MESSAGES.medications.editor;
+
+  function getChoiceProps(choiceField) {
+    const drugKey = DRUG_KEYS[choiceField];
+    return {
+      choiceField,
+      value: form.fields[drugKey],
+      isOptional: choiceField === 'rateUnit',
+      onChange: (value) => form.changeFields({ [drugKey]: value }),
+    };
+  }
+
+  if (form.openChoiceField) return <ChoiceList {...getChoiceProps(form.openChoiceField)} />;
+
+  const optionalHint = (
+    <AppText variant="caption" color="onSurfaceMuted">
+      {messages.optional}
+    </AppText>
+  );
+
+  return (
+    <>
+      <LabeledInput
+        label={messages.name}
+        value={form.fields.name}
+        onChangeText={(name) => form.changeFields({ name })}
+        error={form.error}
+        maxLength={LIMITS.drugNameLength}
+        autoFocus={form.fields.name === ''}
+      />
+      <View style={styles.field}>
+        <SectionLabel label={messages.defaultUnit} />
+        <ChoiceRow {...getChoiceProps('unit')} onOpenChoices={form.setOpenChoiceField} />
+      </View>
+      <View style={styles.field}>
+        <SectionLabel label={messages.defaultRateUnit} trailing={optionalHint} />
+        <ChoiceRow {...getChoiceProps('rateUnit')} onOpenChoices={form.setOpenChoiceField} />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: 6 },
+});

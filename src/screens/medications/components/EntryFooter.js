@@ -1,0 +1,47 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Button, IconButton } from '../../../components';
+import { RADIUS, SPACING, TARGET_SIZE } from '../../../constants';
+import { parseEntry } from '../../../domain/medications/entry';
+import { MESSAGES } from '../../../i18n';
+import { joinDetails } from '../../../i18n/grammar';
+
+/** The save button, which spells out the entry, and Delete for a stored event. */
+export default function EntryFooter({ form, medication, onSave }) {
+  const messages = MESSAGES.medications;
+  const { drug, entry, course } = medication;
+  const { mode } = form.target;
+
+  const label = messages.sheet.formatSaveLabel({
+    mode,
+    drugName: drug.name,
+    values: parseEntry(entry).value,
+    previousRateEvent: course?.lastRateEvent,
+  });
+  const priorToCareLabel =
+    entry.kind === 'infusionStart' ? messages.alreadyRunning : MESSAGES.eventEntry.priorToCare;
+  const detail = joinDetails(
+    (mode === 'add' || form.time.isDirty) && messages.sheet.formatAtTime(form.time.text),
+    form.isPriorToCare && priorToCareLabel,
+  );
+
+  return (
+    <View style={styles.row}>
+      {form.confirmDelete && (
+        <IconButton
+          icon="trash-outline"
+          label={MESSAGES.eventEntry.deleteEvent}
+          onPress={form.confirmDelete}
+          style={styles.deleteButton}
+        />
+      )}
+      <Button label={label} detail={detail} onPress={onSave} style={styles.saveButton} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: SPACING.small },
+  deleteButton: { width: TARGET_SIZE.large, height: 'auto', borderRadius: RADIUS.button },
+  saveButton: { flex: 1 },
+});

@@ -1,0 +1,58 @@
+import { StyleSheet, View } from 'react-native';
+
+import { AppText, Icon, Touchable } from '../../../components';
+import { RADIUS } from '../../../constants';
+import useStyleSheet from '../../../hooks/useStyleSheet';
+import { MESSAGES } from '../../../i18n';
+import useEditorMetrics from '../hooks/useEditorMetrics';
+
+const KEY_ROWS = [
+  ['1', '2', '3'],
+  ['4', '5', '6'],
+  ['7', '8', '9'],
+  ['.', '0', 'backspace'],
+];
+
+const KEY_NAMES = {
+  '.': MESSAGES.medications.sheet.decimalPoint,
+  backspace: MESSAGES.medications.sheet.backspace,
+};
+
+export default function Keypad({ onKeyPress }) {
+  const styles = useStyleSheet(createStyles);
+  const { gap, keyHeight } = useEditorMetrics();
+
+  return KEY_ROWS.map((keys) => (
+    <View key={keys[0]} style={[styles.row, { gap }]}>
+      {keys.map((key) => (
+        <Touchable
+          key={key}
+          aria-label={KEY_NAMES[key] ?? key}
+          onPress={() => onKeyPress(key)}
+          style={[styles.key, { height: keyHeight }]}
+        >
+          {key === 'backspace' ? (
+            <Icon name="backspace-outline" size={26} />
+          ) : (
+            <AppText variant="display" isFixedSlot style={styles.digit}>
+              {key}
+            </AppText>
+          )}
+        </Touchable>
+      ))}
+    </View>
+  ));
+}
+
+const createStyles = (palette) =>
+  StyleSheet.create({
+    row: { flexDirection: 'row' },
+    key: {
+      flex: 1,
+      alignItems: 'center',
+      justifyContent: 'center',
+      borderRadius: RADIUS.control,
+      backgroundColor: palette.surfaceVariant,
+    },
+    digit: { fontWeight: '600' },
+  });
