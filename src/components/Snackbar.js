@@ -20,9 +20,9 @@ export default function Snackbar({ severity, title, detail, actionLabel, onActio
   useAnnouncement(detail ? `${title}, ${detail}` : title);
 
   return (
-    <FadeIn role="status" style={[styles.bar, style]}>
+    <FadeIn style={[styles.bar, style]}>
       <Icon size={22} {...SEVERITY_ICONS[severity]} />
-      <View style={styles.texts}>
+      <View role="status" accessible style={styles.texts}>
         <AppText
           variant="control"
           color="onInverseSurface"

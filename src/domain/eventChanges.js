@@ -1,6 +1,7 @@
 import { getCallBounds } from './calls';
 import { getTimeline } from './events';
 import { LIMITS } from './limits';
+import { isInfusionEvent } from './medications/drafts';
 import { findInfusionOrderError } from './medications/infusions';
 import { accept, reject } from './result';
 import { toIsoString } from './time';
@@ -8,14 +9,17 @@ import { validateTimeInBounds } from './timeInput';
 
 // Each exported change takes a CallRecord and returns a Result with the changed record.
 
-const INFUSION_KINDS = ['infusionStart', 'titrate', 'infusionStop'];
-
 /**
  * Returns the time for a live tap. A CPR or infusion event is stamped no earlier than the previous
  * one of its sequence, so that it still takes effect after the device clock has moved back.
  */
-export function getLiveEventTimeMs(events, draft, tapTimeMs) {
-  const previousEvent = getTimeline(events).findLast((event) => isSameSequence(event, draft));
+export function getLiveEventTimeMs(events, draft, { tapTimeMs, nowMs }) {
+  // A cycle that ended while a picker was open must not move the tap that opened it.
+  const isPastCycleEnd = (event) =>
+    event.action === 'cycleEnd' && Date.parse(event.occurredAt) <= nowMs;
+  const previousEvent = getTimeline(events).findLast(
+    (event) => isSameSequence(event, draft) && !isPastCycleEnd(event),
+  );
   return previousEvent ? Math.max(tapTimeMs, Date.parse(previousEvent.occurredAt)) : tapTimeMs;
 }
 
@@ -87,9 +91,5 @@ function isTerminatingEvent({ action, kind }) {
 
 function isSameSequence(event, draft) {
   if (draft.type === 'cpr') return event.type === 'cpr';
-  return (
-    event.drugId === draft.drugId &&
-    INFUSION_KINDS.includes(draft.kind) &&
-    INFUSION_KINDS.includes(event.kind)
-  );
+  return event.drugId === draft.drugId && isInfusionEvent(draft) && isInfusionEvent(event);
 }

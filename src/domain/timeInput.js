@@ -19,7 +19,8 @@ export function parseTimeInput(text, { currentMs, bounds, timeFormat }) {
 
   const withinHourMs = Number(minuteText) * MINUTE_MS + Number(secondText) * SECOND_MS;
   const offsetMs = timeFormat.utcOffsetMinutes * MINUTE_MS;
-  const midnightMs = Math.floor((currentMs + offsetMs) / DAY_MS) * DAY_MS - offsetMs;
+  const midnightMs =
+    Math.floor((clampToBounds(currentMs, bounds) + offsetMs) / DAY_MS) * DAY_MS - offsetMs;
   const candidates = [-DAY_MS, 0, DAY_MS].flatMap((dayShiftMs) =>
     hours.map((hour) => midnightMs + dayShiftMs + hour * HOUR_MS + withinHourMs),
   );
@@ -37,7 +38,11 @@ export function parseTimeInput(text, { currentMs, bounds, timeFormat }) {
  */
 export function validateTimeInBounds(timeMs, bounds) {
   if (getDistanceFromBoundsMs(timeMs, bounds) > 0) return reject('timeOutOfRange', bounds);
-  return accept(Math.min(Math.max(timeMs, bounds.minMs), bounds.maxMs));
+  return accept(clampToBounds(timeMs, bounds));
+}
+
+function clampToBounds(timeMs, { minMs, maxMs }) {
+  return Math.min(Math.max(timeMs, minMs), maxMs);
 }
 
 function getCandidateHours(hourText, meridiem, use24h) {

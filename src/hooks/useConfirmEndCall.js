@@ -1,3 +1,4 @@
+import { isArrestOngoing } from '../domain/cpr/session';
 import { getRunningInfusions } from '../domain/medications/infusions';
 import { MESSAGES } from '../i18n';
 import { selectActiveRecord } from '../store/selectors';
@@ -12,10 +13,10 @@ export default function useConfirmEndCall() {
 
   return function confirmEndCall({ onEnded, ...dialogTexts }) {
     const { call, events, cprSession } = selectActiveRecord(calls.getState());
-    const isCprInProgress = cprSession.state === 'running' || cprSession.state === 'paused';
+    const isCprInProgress = isArrestOngoing(cprSession);
     const runningNames = [
       ...(isCprInProgress ? [MESSAGES.common.categories.cpr] : []),
-      ...getRunningInfusions(events).map((infusion) => infusion.label),
+      ...getRunningInfusions(events).map((infusion) => infusion.drugName),
     ];
 
     overlays.getState().showDialog({

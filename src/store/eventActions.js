@@ -23,7 +23,8 @@ export function createEventActions({ set, get, services }) {
   }
 
   function appendDraftAtTapTime({ call, events }, draft, tapTimeMs) {
-    return appendDraft(call.id, draft, eventChanges.getLiveEventTimeMs(events, draft, tapTimeMs));
+    const times = { tapTimeMs, nowMs: clock.getNowMs() };
+    return appendDraft(call.id, draft, eventChanges.getLiveEventTimeMs(events, draft, times));
   }
 
   function setLastEntry(status, event) {

@@ -7,3 +7,10 @@ export function selectActiveRecord(state) {
 export function selectActiveCall(state) {
   return selectActiveRecord(state)?.call ?? null;
 }
+
+const NO_EVENTS = [];
+
+/** Selects the active call's events, or a constant empty array. */
+export function selectActiveEvents(state) {
+  return selectActiveRecord(state)?.events ?? NO_EVENTS;
+}

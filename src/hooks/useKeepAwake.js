@@ -2,17 +2,16 @@ import { useEffect } from 'react';
 
 import { runBestEffort } from '../services/runBestEffort';
 import useServices from './useServices';
-import { useCallStore } from './useStores';
 
-export default function useKeepAwakeDuringCall() {
+/** Holds the screen on while `isEnabled`. */
+export default function useKeepAwake(isEnabled) {
   const { keepAwake } = useServices();
-  const hasActiveCall = useCallStore((state) => state.activeCallId !== null);
 
   useEffect(() => {
-    if (!hasActiveCall) return undefined;
+    if (!isEnabled) return undefined;
     runBestEffort(() => keepAwake.activate());
     return () => {
       runBestEffort(() => keepAwake.deactivate());
     };
-  }, [hasActiveCall, keepAwake]);
+  }, [isEnabled, keepAwake]);
 }

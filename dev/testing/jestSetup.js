@@ -1,0 +1,22 @@
+import { setUpTests } from 'react-native-reanimated';
+
+setUpTests();
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+
+jest.mock('@gorhom/bottom-sheet', () => ({
+  __esModule: true,
+  ...jest.requireActual('@gorhom/bottom-sheet/mock'),
+}));
+
+// The real component sets state when its font has loaded, after the test has moved on.
+jest.mock('@expo/vector-icons/Ionicons', () => 'Ionicons');
+
+// @react-navigation/stack triggers this deprecation warning on import, once a test file.
+const printWarning = console.warn;
+console.warn = (message, ...details) => {
+  if (!String(message).startsWith('InteractionManager')) printWarning(message, ...details);
+};

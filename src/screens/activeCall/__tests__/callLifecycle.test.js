@@ -1,0 +1,108 @@
+import { screen } from '@testing-library/react-native';
+
+import { renderActiveCall } from '../../../../dev/testing/renderApp';
+import { createCprDraft } from '../../../domain/cpr/drafts';
+import { createMedicationDraft } from '../../../domain/medications/drafts';
+
+const getButton = (name) => screen.getByRole('button', { name });
+const getCallTimer = () => screen.getByRole('timer', { name: /^Call time/ });
+
+async function renderEndedCall() {
+  const app = await renderActiveCall();
+  await app.user.press(getButton('End call'));
+  await app.user.press(getButton('End call'));
+  return app;
+}
+
+test.each([
+  { downtimeMs: 59 * 60000 + 59000, expected: '59:59' },
+  { downtimeMs: 60 * 60000, expected: '1:00:00' },
+])('a restart returns to the running call at $expected', async ({ downtimeMs, expected }) => {
+  const { restartApp } = await renderActiveCall();
+
+  await restartApp({ downtimeMs });
+
+  expect(getCallTimer()).toHaveTextContent(expected);
+});
+
+test('the call timer advances each second', async () => {
+  const { advanceTime } = await renderActiveCall();
+
+  await advanceTime(2100);
+
+  expect(getCallTimer()).toHaveTextContent('00:02');
+});
+
+test('a call shows the identifying-data reminder', async () => {
+  await renderActiveCall();
+
+  expect(screen.getByText('Do not enter patient-identifiable information.')).toBeOnTheScreen();
+});
+
+test('Back leaves the call running', async () => {
+  const { user, readStoredRecords } = await renderActiveCall();
+
+  await user.press(getButton('Back'));
+
+  expect(await readStoredRecords()).toMatchObject([{ call: { status: 'active' } }]);
+});
+
+test('the banner on another screen returns to the call', async () => {
+  const { user } = await renderActiveCall();
+  await user.press(getButton('Back'));
+  await user.press(getButton('Settings'));
+
+  await user.press(getButton(/^Call in progress/));
+
+  expect(getButton('End call')).toBeOnTheScreen();
+});
+
+test('cancelling End call leaves the call running', async () => {
+  const { user, readStoredRecords } = await renderActiveCall();
+  await user.press(getButton('End call'));
+
+  await user.press(getButton('Cancel'));
+
+  expect(await readStoredRecords()).toMatchObject([{ call: { status: 'active' } }]);
+});
+
+test('the End call confirmation names CPR and each running infusion', async () => {
+  const { user } = await renderActiveCall({
+    arrange({ calls }) {
+      const drug = { id: 'propofol', name: 'Propofol' };
+      const start = { kind: 'infusionStart', rate: 20, rateUnit: 'mcg/kg/min' };
+      calls.getState().logEvent(createMedicationDraft(drug, start), Date.now());
+      calls.getState().logEvent(createCprDraft('start', { cycleSeconds: 120 }), Date.now());
+    },
+  });
+
+  await user.press(getButton('End call'));
+
+  expect(screen.getByText(/^CPR and Propofol will be listed as running/)).toBeOnTheScreen();
+});
+
+test('End call opens Call Review', async () => {
+  await renderEndedCall();
+
+  expect(screen.getByRole('tab', { name: 'Summary' })).toBeOnTheScreen();
+});
+
+test('Back from Call Review after End call goes to Home', async () => {
+  const { user } = await renderEndedCall();
+
+  await user.press(getButton('Back'));
+
+  expect(getButton(/^Start call/)).toBeOnTheScreen();
+});
+
+test('the screen is kept awake during a call', async () => {
+  const { services } = await renderActiveCall();
+
+  expect(services.keepAwake.isActivated).toBe(true);
+});
+
+test('the screen may sleep after the call', async () => {
+  const { services } = await renderEndedCall();
+
+  expect(services.keepAwake.isActivated).toBe(false);
+});

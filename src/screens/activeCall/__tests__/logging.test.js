@@ -1,0 +1,100 @@
+import { fireEvent, screen, within } from '@testing-library/react-native';
+
+import { renderActiveCall, renderApp } from '../../../../dev/testing/renderApp';
+
+const buttons = ['Intubation', 'IO access'];
+const getButton = (name) => screen.getByRole('button', { name });
+const getRecentRows = () => within(screen.getByLabelText('Last events')).queryAllByRole('button');
+
+test('acceptance check 2: a tap appears in the timeline at its tap time', async () => {
+  const { user, advanceTime } = await renderApp({ buttons });
+  await user.press(getButton(/^Start call/));
+  await advanceTime(3000);
+
+  await user.press(getButton('Intubation'));
+  await user.press(getButton('Timeline'));
+
+  expect(getButton('Edit Intubation')).toHaveTextContent(/14:02:03.*\+00:03/);
+});
+
+test('a tap makes one storage write', async () => {
+  const { user, services } = await renderActiveCall({ buttons });
+  services.storage.writtenKeys.length = 0;
+
+  await user.press(getButton('Intubation'));
+
+  expect(services.storage.writtenKeys).toEqual([expect.stringMatching(/^call:/)]);
+});
+
+test('an event has the time of touch-down, not of release', async () => {
+  const { user, readStoredEvents } = await renderActiveCall({ buttons });
+
+  await user.longPress(getButton('Intubation'), { duration: 400 });
+
+  expect(await readStoredEvents()).toMatchObject([
+    { occurredAt: '2027-01-08T14:02:00.000Z', loggedAt: '2027-01-08T14:02:00.400Z' },
+  ]);
+});
+
+test('a screen reader press without a touch-down has the current time', async () => {
+  const { advanceTime, readStoredEvents } = await renderActiveCall({ buttons });
+  await advanceTime(7000);
+
+  fireEvent.press(getButton('Intubation'));
+
+  expect(await readStoredEvents()).toMatchObject([{ occurredAt: '2027-01-08T14:02:07.000Z' }]);
+});
+
+test('a double tap logs two events', async () => {
+  const { user, readStoredEvents } = await renderActiveCall({ buttons });
+  const button = getButton('Intubation');
+
+  await user.press(button);
+  await user.press(button);
+
+  expect(await readStoredEvents()).toHaveLength(2);
+});
+
+test('a button shows its count and last time', async () => {
+  const { user, advanceTime } = await renderActiveCall({ buttons });
+  const button = getButton('Intubation');
+  await user.press(button);
+  await advanceTime(60000);
+
+  await user.press(button);
+
+  expect(button).toHaveTextContent(/×2 · 14:03/);
+});
+
+test('a tap vibrates', async () => {
+  const { user, services } = await renderActiveCall({ buttons });
+
+  await user.press(getButton('Intubation'));
+
+  expect(services.haptics.tapCount).toBe(1);
+});
+
+test('the recent list holds the last five events, newest first', async () => {
+  const labels = ['A', 'B', 'C', 'D', 'E', 'F'];
+  const { user } = await renderActiveCall({ buttons: labels });
+
+  for (const label of labels) await user.press(getButton(label));
+
+  const rowLabels = getRecentRows().map((row) => within(row).getByText(/^[A-F]$/).props.children);
+  expect(rowLabels).toEqual(['F', 'E', 'D', 'C', 'B']);
+});
+
+test('a recent event shows how long ago it occurred', async () => {
+  const { user, advanceTime } = await renderActiveCall({ buttons });
+  await user.press(getButton('Intubation'));
+
+  await advanceTime(125000);
+
+  expect(getRecentRows()[0]).toHaveTextContent(/2 min ago/);
+});
+
+test('a blank layout points to Layouts', async () => {
+  await renderActiveCall();
+
+  expect(screen.getByText('Add your first button in Layouts.')).toBeVisible();
+});

@@ -1,0 +1,136 @@
+import { useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText, Icon, RelativeTime, Snackbar, Touchable } from '../../../components';
+import { BORDER_WIDTH, RADIUS, SPACING, TARGET_SIZE } from '../../../constants';
+import { getRecentEvents } from '../../../domain/events';
+import { formatClockTime } from '../../../domain/time';
+import useOverlays from '../../../hooks/useOverlays';
+import useServices from '../../../hooks/useServices';
+import { useCallStore } from '../../../hooks/useStores';
+import useStyleSheet from '../../../hooks/useStyleSheet';
+import useTimeFormat from '../../../hooks/useTimeFormat';
+import { formatError, MESSAGES } from '../../../i18n';
+import { selectActiveEvents } from '../../../store/selectors';
+import EventSheet from '../../eventEntry/EventSheet';
+import { formatEventTitle } from '../eventDisplay';
+
+/** Free text, beside the slot that is reserved for the Undo toast. */
+export default function CallFooter({ call, isEventsTab }) {
+  const styles = useStyleSheet(createStyles);
+  const { openSheet } = useOverlays();
+
+  function openFreeText(tapTimeMs) {
+    openSheet(EventSheet, { target: { mode: 'log', callId: call.id, tapTimeMs } });
+  }
+
+  return (
+    <View style={styles.footer}>
+      <Touchable
+        aria-label={MESSAGES.eventEntry.freeText}
+        onPress={openFreeText}
+        style={styles.freeText}
+      >
+        <Icon name="create-outline" size={22} />
+        <AppText variant="captionStrong" isFixedSlot>
+          {MESSAGES.eventEntry.freeText}
+        </AppText>
+      </Touchable>
+      <UndoToast call={call} fallback={isEventsTab ? <HoldHint /> : <LastEventHint />} />
+    </View>
+  );
+}
+
+function UndoToast({ call, fallback }) {
+  const styles = useStyleSheet(createStyles);
+  const { clock } = useServices();
+  const { showMessage } = useOverlays();
+  const timeFormat = useTimeFormat(call);
+  const events = useCallStore(selectActiveEvents);
+  const lastEntry = useCallStore((state) => state.lastEntry);
+  const undoLastEvent = useCallStore((state) => state.undoLastEvent);
+  const clearLastEntry = useCallStore((state) => state.clearLastEntry);
+
+  useEffect(() => {
+    if (!lastEntry) return undefined;
+    const timeoutId = setTimeout(clearLastEntry, lastEntry.deadlineMs - clock.getNowMs());
+    return () => clearTimeout(timeoutId);
+  }, [lastEntry, clearLastEntry, clock]);
+
+  if (lastEntry?.event.callId !== call.id) return fallback;
+
+  if (lastEntry.status === 'undone') {
+    const title = formatEventTitle(events, lastEntry.event);
+    const detail = MESSAGES.activeCall.removed;
+    return <Snackbar severity="info" title={title} detail={detail} style={styles.toast} />;
+  }
+
+  // The stored event, since joules or an edit may have changed it after the tap.
+  const event = events.findLast(({ id }) => id === lastEntry.event.id);
+  if (!event || event.deleted) return fallback;
+
+  function undoEvent(tapTimeMs) {
+    const { error } = undoLastEvent(tapTimeMs);
+    if (error) showMessage(formatError(error), 'error');
+  }
+
+  return (
+    <Snackbar
+      severity="success"
+      title={formatEventTitle(events, event)}
+      detail={MESSAGES.activeCall.formatLogged(formatClockTime(event.occurredAt, timeFormat))}
+      actionLabel={MESSAGES.activeCall.undo}
+      onAction={undoEvent}
+      style={styles.toast}
+    />
+  );
+}
+
+function HoldHint() {
+  return <FooterHint>{MESSAGES.activeCall.holdHint}</FooterHint>;
+}
+
+function LastEventHint() {
+  const events = useCallStore(selectActiveEvents);
+  const [event] = getRecentEvents(events, 1);
+  if (!event) return null;
+
+  return (
+    <FooterHint>
+      {`${MESSAGES.activeCall.formatLastEvent(formatEventTitle(events, event))} · `}
+      <RelativeTime time={event.occurredAt} />
+    </FooterHint>
+  );
+}
+
+function FooterHint({ children }) {
+  const styles = useStyleSheet(createStyles);
+
+  return (
+    <AppText color="onSurfaceMuted" numberOfLines={2} isFixedSlot style={styles.hint}>
+      {children}
+    </AppText>
+  );
+}
+
+const createStyles = (palette) =>
+  StyleSheet.create({
+    footer: { height: TARGET_SIZE.gloved, flexDirection: 'row', gap: SPACING.small },
+    freeText: {
+      alignItems: 'center',
+      justifyContent: 'center',
+      paddingHorizontal: 10,
+      borderRadius: RADIUS.button,
+      borderWidth: BORDER_WIDTH,
+      borderColor: palette.outline,
+      backgroundColor: palette.surface,
+    },
+    toast: { flex: 1 },
+    hint: {
+      flex: 1,
+      alignSelf: 'center',
+      paddingLeft: SPACING.small,
+      fontSize: 14,
+      lineHeight: 18,
+    },
+  });

@@ -1,0 +1,67 @@
+import { useNavigation } from '@react-navigation/native';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { Card, EmptyState } from '../../../components';
+import { SCREEN_NAMES, SPACING } from '../../../constants';
+import { getActiveLayout, getLayoutButtons } from '../../../domain/config';
+import { useConfigStore } from '../../../hooks/useStores';
+import { MESSAGES } from '../../../i18n';
+import useButtonActions from '../hooks/useButtonActions';
+import GridButton from './GridButton';
+import RecentEvents from './RecentEvents';
+
+export default function EventsTab() {
+  const layout = useConfigStore(getActiveLayout);
+
+  return (
+    <>
+      {layout.buttonIds.length > 0 ? <ButtonGrid layout={layout} /> : <EmptyGrid layout={layout} />}
+      <RecentEvents />
+    </>
+  );
+}
+
+function ButtonGrid({ layout }) {
+  const buttons = useConfigStore((state) => state.buttons);
+  const { logButton, openButtonSheet } = useButtonActions();
+
+  return (
+    <ScrollView
+      alwaysBounceVertical={false}
+      style={styles.scroll}
+      contentContainerStyle={styles.grid}
+    >
+      {getLayoutButtons({ buttons }, layout).map((button) => (
+        <GridButton
+          key={button.id}
+          button={button}
+          columns={layout.columns}
+          onPress={logButton}
+          onLongPress={openButtonSheet}
+        />
+      ))}
+    </ScrollView>
+  );
+}
+
+function EmptyGrid({ layout }) {
+  const navigation = useNavigation();
+
+  return (
+    <Card isPadded={false} style={styles.emptyCard}>
+      <EmptyState
+        icon="grid-outline"
+        message={MESSAGES.activeCall.emptyGrid}
+        actionLabel={MESSAGES.activeCall.addButtons}
+        onAction={() => navigation.navigate(SCREEN_NAMES.layoutEditor, { layoutId: layout.id })}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Each cell has half a gap of padding, which the negative margin removes at the edges.
+  scroll: { flex: 1, margin: -SPACING.small / 2 },
+  grid: { flexDirection: 'row', flexWrap: 'wrap' },
+  emptyCard: { flex: 1 },
+});
