@@ -9,6 +9,7 @@ import { countCharacters } from '../domain/text';
 
 const WATCH_CPR_ACTIONS = ['start', 'pause', 'resume', 'pulseCheck', 'shock', 'rhythm', 'rosc'];
 const MAX_ID_LENGTH = 100;
+const MAX_EPOCH_MS = 8.64e15;
 const MAX_UTC_OFFSET_MINUTES = 18 * 60;
 
 /** Swift's encoder omits nil, so an absent key equals null. */
@@ -18,6 +19,8 @@ const createRangeSchema = ({ min, max }) =>
   v.pipe(v.number(), v.integer(), v.minValue(min), v.maxValue(max));
 
 const count = v.pipe(v.number(), v.safeInteger(), v.minValue(0));
+// The phone counts on from a version that the watch reports, so it must leave room to rise.
+const reportedVersion = v.pipe(count, v.maxValue(MAX_EPOCH_MS));
 const id = v.pipe(v.string(), v.nonEmpty(), v.maxLength(MAX_ID_LENGTH));
 const text = v.pipe(
   v.string(),
@@ -116,10 +119,13 @@ export const snapshotSchema = v.union([configSnapshot, callStateSnapshot]);
 export const controlSchema = v.union([
   createEnvelopeSchema('config', 'request', {
     installationId: id,
-    configVersion: count,
-    callStateVersion: count,
+    configVersion: reportedVersion,
+    callStateVersion: reportedVersion,
   }),
-  createEnvelopeSchema('config', 'acknowledge', { installationId: id, configVersion: count }),
+  createEnvelopeSchema('config', 'acknowledge', {
+    installationId: id,
+    configVersion: reportedVersion,
+  }),
 ]);
 
 /** Watch to phone: the outbox operations. */

@@ -13,11 +13,14 @@ export function applySnapshot(state, envelope) {
           (operation) => operation.payload.sequenceNumber > payload.sequenceNumber,
         )
       : state.outbox;
+  // The title of lastTap must not outlive its call, which may have been deleted.
+  const isLastTapObsolete = outbox.length === 0 && state.lastTap?.callId !== payload.call?.id;
+  const lastTap = isLastTapObsolete ? null : state.lastTap;
   const isConfigCurrent =
     payload.configVersion === state.config?.version &&
     payload.buttonCount === state.config.payload.buttons.length;
   return {
-    state: { ...state, callState: envelope, outbox },
+    state: { ...state, callState: envelope, outbox, lastTap },
     reply: isConfigCurrent ? null : 'request',
   };
 }

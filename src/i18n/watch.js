@@ -1,0 +1,116 @@
+import { formatCount } from './grammar';
+
+const formatWatchEvents = (count) => formatCount(count, 'watch event');
+
+export default {
+  title: 'Watch',
+  recoveredCallLabel: 'Recovered from watch',
+  infusionStopped: 'stopped',
+  formatButtonCount: (count) => (count === 0 ? 'No buttons' : formatCount(count, 'button')),
+  formatEventCount: (count) => formatCount(count, 'event'),
+
+  statuses: {
+    unpaired: {
+      badge: 'None paired',
+      title: 'No watch paired',
+      message:
+        'Install Callstamp on an Apple Watch or Wear OS watch that is paired with this phone. ' +
+        'Everything on the phone works without one.',
+    },
+    unreachable: {
+      badge: 'Out of reach',
+      title: 'Watch out of reach',
+      message:
+        'Bring the watch near and open Callstamp on it. It keeps what you log meanwhile and ' +
+        'sends it with the original times.',
+    },
+    updating: {
+      badge: 'Updating',
+      title: 'Updating the watch',
+      message: 'Open Callstamp on the watch to receive your buttons and settings.',
+    },
+    current: {
+      badge: 'Up to date',
+      title: 'Watch is up to date',
+      message: 'It has your current buttons and settings.',
+    },
+  },
+
+  buttonsSection: 'Buttons on the watch',
+  noButtons:
+    'No buttons yet. Edit a button and turn on “Show on watch”. Start call and CPR work without any.',
+  amountNeeded: 'Logs the time. Enter the amount on the phone.',
+  chooseButtons: 'Choose watch buttons',
+  cueHint: 'Keep the phone near during CPR. Cycle alerts on a watch can arrive late.',
+
+  notices: {
+    parallelCall: {
+      formatTitle: () => 'The watch is in a separate call',
+      formatMessage: () =>
+        'A call was started on each device while they were apart. Is it the same patient?',
+    },
+    separateCall: {
+      formatTitle: () => 'The watch logged a separate call',
+      formatMessage: () =>
+        'It overlaps a call on this phone. Merge them if they are the same patient.',
+    },
+    recoveredCall: {
+      formatTitle: (count) => `${formatWatchEvents(count)} recovered`,
+      formatMessage: (count) =>
+        `The call on the watch had already ended or been deleted. Choose where ${
+          count === 1 ? 'this event belongs' : 'these events belong'
+        }.`,
+    },
+    lateEvents: {
+      formatTitle: (count) => `${formatWatchEvents(count)} arrived late`,
+      formatMessage: (count) =>
+        `${count === 1 ? 'It was' : 'They were'} logged before the call ended and added to its ` +
+        'timeline. Check your chart.',
+    },
+    invalidEntry: {
+      formatTitle: (count) =>
+        `${formatCount(count, 'watch entry', 'watch entries')} could not be read`,
+      formatMessage: () =>
+        'Check the timeline and add anything that is missing. Update Callstamp on both devices.',
+    },
+  },
+  noticesTitle: 'From your watch',
+  formatNoticeCount: (count) => `${count} notices from your watch`,
+  onPhone: 'Phone',
+  onWatch: 'Watch',
+  inProgress: 'In progress',
+  samePatient: 'Same patient: merge',
+  newPatient: 'New patient: end the earlier call',
+  continueWatchCall: 'New patient: continue the watch call',
+  endWatchCall: 'End the watch call',
+  mergeInto: 'Merge into…',
+  keepSeparate: 'Keep separate',
+  reviewCall: 'Review call',
+  dismiss: 'Dismiss',
+
+  endEarlier: {
+    formatTitle: (label) => `End “${label}”?`,
+    formatMessage: (label) => `“${label}” continues on the phone and the watch.`,
+  },
+
+  merge: {
+    pickerSubtitle: 'Choose the call of the same patient',
+    eventsSection: 'Events to move',
+    callsSection: 'Calls, nearest in time first',
+    formatMoreEvents: (count) => `and ${count} more`,
+    showMore: 'Show more calls',
+    noTargets: 'There is no other call to merge into.',
+    formatTitle: (label) => `Merge into “${label}”?`,
+    message: 'The watch’s events move into that call with their own times. This cannot be undone.',
+    endsWatchCall: 'That call has ended, so the call on the watch ends too.',
+    confirm: 'Merge',
+    formatDone: (label) => `Merged into “${label}”`,
+  },
+
+  errors: {
+    mergeUnavailable: () => 'Not merged: one of the calls could not be opened. Nothing changed.',
+    mergeTooLarge: ({ maxCount }) =>
+      `Not merged: a call holds ${formatCount(maxCount, 'event')}. Both calls are kept.`,
+    watchCallUnavailable: () => 'The watch’s call could not be opened. Nothing changed.',
+  },
+};

@@ -1,0 +1,110 @@
+import { memoizeByReference } from '../../domain/memoize';
+import { parseEnvelope, parseSequenceFields } from '../envelopes';
+import { controlSchema, operationSchema } from '../envelopeSchemas';
+import { applyOperation } from './applyOperation';
+import { createPublisher } from './createPublisher';
+import { addNotice, findParallelNotice } from './notices';
+import { createCallPayload, createConfigPayload } from './snapshotPayloads';
+
+const getConfigPayload = memoizeByReference(createConfigPayload);
+
+/**
+ * Returns the phone's side of the link. `syncState` is the result of createSyncState. Messages are
+ * handled through enqueueTask, one at a time. onStatusChange receives the fields that changed.
+ */
+export function createPhoneEndpoint({ syncState, enqueueTask, onStatusChange, ...dependencies }) {
+  const { services, config, calls, history } = dependencies;
+  const { watchLink } = services;
+  const publisher = createPublisher({
+    services,
+    enqueueTask,
+    getConfigPayload: () => getConfigPayload(config.getState()),
+    readCallPayload,
+    onConfigStatusChange: (isConfigAcknowledged) => onStatusChange({ isConfigAcknowledged }),
+  });
+  // Snapshots acknowledge the installation that sent the latest message.
+  let installationId = null;
+
+  async function readCallPayload() {
+    const parallelCallId = findParallelNotice(syncState.getNotices())?.callId;
+    const parallel = parallelCallId ? await history.getState().readRecord(parallelCallId) : {};
+    // Falling back to the active call would move the watch to what may be another patient.
+    if (parallel.error?.isReadError) return null;
+
+    return {
+      ...createCallPayload(parallel.value ?? getActiveRecord(calls.getState())),
+      installationId,
+      sequenceNumber: syncState.getStoredSequenceNumber(installationId),
+      appliedSequenceNumber: syncState.getAppliedSequenceNumber(installationId),
+    };
+  }
+
+  async function receiveOperation(message, { sequenceNumber, oldestSequenceNumber }) {
+    const nextSequenceNumber = syncState.getAppliedSequenceNumber(installationId) + 1;
+    if (sequenceNumber !== Math.max(nextSequenceNumber, oldestSequenceNumber)) return;
+
+    // The write is not awaited, so operations continue while the write queue is stopped.
+    function commitOperation(notices) {
+      syncState
+        .recordOperation({ installationId, sequenceNumber, notices })
+        .then(publisher.publish);
+    }
+
+    const envelope = parseEnvelope(operationSchema, message);
+    if (envelope) {
+      const context = { ...dependencies, getNotices: syncState.getNotices };
+      await applyOperation(envelope, context, commitOperation);
+    } else {
+      const entryId = `${installationId}:${sequenceNumber}`;
+      commitOperation(addNotice(syncState.getNotices(), { type: 'invalidEntry', entryId }));
+    }
+  }
+
+  async function receiveMessage(message) {
+    const control = parseEnvelope(controlSchema, message)?.payload;
+    if (control) {
+      installationId = control.installationId;
+      if (control.operation === 'request') publisher.answerRequest(control);
+      else publisher.receiveAcknowledgement(control);
+      return;
+    }
+
+    const sequenceFields = parseSequenceFields(message);
+    if (!sequenceFields) return;
+    installationId = sequenceFields.installationId;
+    await receiveOperation(message, sequenceFields);
+    publisher.publish();
+  }
+
+  function handleStatusChange() {
+    onStatusChange({ isPaired: watchLink.isPaired(), isReachable: watchLink.isReachable() });
+    if (watchLink.isPaired()) publisher.publishBoth();
+  }
+
+  return {
+    publishLater: publisher.publishLater,
+
+    /** Starts receiving and publishing. Returns the function that stops both. */
+    connect() {
+      const subscriptions = [
+        watchLink.onMessage((message) => enqueueTask(() => receiveMessage(message))),
+        watchLink.onStatusChange(handleStatusChange),
+        config.subscribe(publisher.publishLater),
+        calls.subscribe((state, previousState) => {
+          if (getActiveRecord(state) !== getActiveRecord(previousState)) publisher.publishLater();
+        }),
+      ];
+      publisher.start();
+      handleStatusChange();
+
+      return () => {
+        subscriptions.forEach((unsubscribe) => unsubscribe());
+        publisher.stop();
+      };
+    },
+  };
+}
+
+function getActiveRecord({ records, activeCallId }) {
+  return records[activeCallId] ?? null;
+}

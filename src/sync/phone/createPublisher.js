@@ -1,0 +1,149 @@
+import { createEnvelope } from '../envelopes';
+
+// Bounded, since a watch whose app is closed never acknowledges. It sends a request when it opens.
+const RETRY_DELAYS_MS = [1000, 2000, 4000, 8000, 16_000];
+
+/**
+ * Versions and sends the phone's snapshots. Versions are not stored, so publishing costs no write.
+ * readCallPayload() resolves to null when the call cannot be read at present.
+ */
+export function createPublisher({
+  services: { watchLink, clock },
+  enqueueTask,
+  getConfigPayload,
+  readCallPayload,
+  onConfigStatusChange,
+}) {
+  const versions = { config: 0, callState: 0 };
+  let versionedConfigJson = null;
+  let isConfigAcknowledged = false;
+  let areBothDue = false;
+  let isQueued = false;
+  let isStarted = false;
+  let retryCount = 0;
+  let timer = null;
+
+  function raiseVersion(kind) {
+    versions[kind] = Math.max(versions[kind] + 1, Math.floor(clock.getNowMs()));
+  }
+
+  function setConfigAcknowledged(value) {
+    isConfigAcknowledged = value;
+    onConfigStatusChange(value);
+  }
+
+  function setTimer(callback, delayMs) {
+    timer ??= setTimeout(() => {
+      timer = null;
+      callback();
+    }, delayMs);
+  }
+
+  function resetRetries() {
+    clearTimeout(timer);
+    timer = null;
+    retryCount = 0;
+  }
+
+  function scheduleRetry() {
+    if (!isStarted || !watchLink.isReachable() || retryCount === RETRY_DELAYS_MS.length) return;
+    setTimer(() => {
+      retryCount += 1;
+      areBothDue ||= !isConfigAcknowledged;
+      if (areBothDue) publish();
+    }, RETRY_DELAYS_MS[retryCount]);
+  }
+
+  async function sendSnapshot(kind, payload) {
+    const envelope = createEnvelope({ kind, version: versions[kind], payload }, clock.getNowMs());
+    try {
+      await watchLink.send(envelope);
+    } catch {
+      areBothDue = true;
+      scheduleRetry();
+    }
+  }
+
+  // An unchanged config keeps its version, so that answering a request causes no new mismatch.
+  function sendConfigIfDue(payload) {
+    const json = JSON.stringify(payload);
+    if (json !== versionedConfigJson) {
+      versionedConfigJson = json;
+      raiseVersion('config');
+      setConfigAcknowledged(false);
+    } else if (!areBothDue) {
+      return;
+    }
+    areBothDue = false;
+    sendSnapshot('config', payload);
+  }
+
+  // Sends are not awaited: a slow one must not delay the operations queued behind this task.
+  async function sendSnapshots() {
+    isQueued = false;
+    const callPayload = await readCallPayload();
+    if (!isStarted) return;
+
+    const configPayload = getConfigPayload();
+    sendConfigIfDue(configPayload);
+    if (!isConfigAcknowledged) scheduleRetry();
+    if (!callPayload) return;
+
+    raiseVersion('callState');
+    sendSnapshot('callState', {
+      ...callPayload,
+      configVersion: versions.config,
+      buttonCount: configPayload.buttons.length,
+    });
+  }
+
+  /** Uses no timer, so it also works in the background. Calls before it runs are coalesced. */
+  function publish() {
+    if (isQueued) return;
+    isQueued = true;
+    enqueueTask(sendSnapshots);
+  }
+
+  function publishBoth() {
+    resetRetries();
+    areBothDue = true;
+    publish();
+  }
+
+  function answerRequest({ configVersion, callStateVersion = 0 }) {
+    setConfigAcknowledged(configVersion === versions.config);
+    if (configVersion > versions.config) {
+      versions.config = configVersion;
+      versionedConfigJson = null;
+    }
+    versions.callState = Math.max(versions.callState, callStateVersion);
+    publishBoth();
+  }
+
+  return {
+    publish,
+    publishBoth,
+    answerRequest,
+
+    /** For a change made on the phone, so that the tap renders before a snapshot is built. */
+    publishLater() {
+      if (!isStarted || !watchLink.isPaired()) return;
+      resetRetries();
+      setTimer(publish, 0);
+    },
+
+    receiveAcknowledgement({ configVersion }) {
+      if (configVersion === versions.config) setConfigAcknowledged(true);
+      if (configVersion > versions.config) answerRequest({ configVersion });
+    },
+
+    start() {
+      isStarted = true;
+    },
+
+    stop() {
+      isStarted = false;
+      resetRetries();
+    },
+  };
+}
