@@ -70,6 +70,7 @@ export default {
   otherJoules: 'Other…',
   shockEnergy: 'Shock energy',
   joules: 'Joules',
+  joulesUnit: 'J',
   optional: 'Optional',
   rhythmDescriptions: {
     VF: 'Ventricular fibrillation',

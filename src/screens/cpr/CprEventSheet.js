@@ -23,13 +23,9 @@ import { ACTION_APPEARANCE, JOULES_OPTIONS, RHYTHM_OPTIONS } from './options';
 const ENTERED_ACTIONS = CPR_ACTIONS.filter((action) => action !== 'cycleEnd');
 const TEXT = MESSAGES.cpr.eventSheet;
 
-/**
- * Edits target.event, or adds a CPR event. An added one is chosen from `actions`, starting at
- * `action`; `title` heads that form.
- */
+/** Edits target.event, or adds a CPR event that is chosen from `actions` under `title`. */
 export default function CprEventSheet({
   target,
-  action: initialAction = null,
   actions = ENTERED_ACTIONS,
   title = TEXT.addTitle,
 }) {
@@ -37,7 +33,7 @@ export default function CprEventSheet({
   const { calls, config } = useStores();
   const form = useEventForm(target);
   const [initialFields] = useState({
-    action: event?.action ?? initialAction,
+    action: event?.action ?? null,
     joulesText: String(event?.joules ?? ''),
     rhythm: event?.rhythm ?? null,
   });

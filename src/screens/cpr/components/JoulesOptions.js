@@ -25,6 +25,7 @@ export default function JoulesOptions({ shock }) {
       ...ACTION_APPEARANCE.shock,
       title: MESSAGES.cpr.shockEnergy,
       label: MESSAGES.cpr.joules,
+      unit: MESSAGES.cpr.joulesUnit,
       initialValue: shock.joules,
       parseText: parseJoules,
       onSave: saveJoules,

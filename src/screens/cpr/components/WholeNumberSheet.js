@@ -1,29 +1,44 @@
 import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import { Button, LabeledInput, Sheet } from '../../../components';
+import { Button, Sheet } from '../../../components';
+import {
+  applyKey,
+  createQuantityField,
+  setFieldText,
+} from '../../../domain/medications/quantityField';
+import useFrame from '../../../hooks/useFrame';
 import useOverlays from '../../../hooks/useOverlays';
 import { formatError, MESSAGES } from '../../../i18n';
+import Keypad from '../../medications/components/Keypad';
+import QuantityDisplay from '../../medications/components/QuantityDisplay';
+import useEditorMetrics from '../../medications/hooks/useEditorMetrics';
 
-/** Asks for one integer. `parseText(text)` returns a Result. Other props go to the Sheet. */
+/**
+ * Asks for one integer on the in-app keypad, whose keys suit gloves. `parseText(text)` returns a
+ * Result. Other props go to the Sheet.
+ */
 export default function WholeNumberSheet({
   label,
+  unit,
   initialValue,
   parseText,
   onSave,
   ...sheetProps
 }) {
   const { closeSheet } = useOverlays();
-  const initialText = String(initialValue ?? '');
-  const [text, setText] = useState(initialText);
+  const { contentWidth } = useFrame();
+  const { gap } = useEditorMetrics();
+  const [field, setField] = useState(() => createQuantityField({ quantity: initialValue, unit }));
   const [error, setError] = useState(null);
 
-  function changeText(nextText) {
-    setText(nextText);
+  function changeField(nextField) {
+    setField(nextField);
     setError(null);
   }
 
   function saveValue() {
-    const result = parseText(text);
+    const result = parseText(field.text);
     if (result.error) {
       setError(formatError(result.error));
       return;
@@ -34,20 +49,25 @@ export default function WholeNumberSheet({
 
   return (
     <Sheet
-      isDirty={text !== initialText}
+      gap={gap}
+      isDirty={field.text !== String(initialValue ?? '')}
       footer={<Button label={MESSAGES.common.save} onPress={saveValue} />}
       {...sheetProps}
     >
-      <LabeledInput
-        label={label}
-        value={text}
-        onChangeText={changeText}
-        onSubmitEditing={saveValue}
-        error={error}
-        inputMode="numeric"
-        autoFocus
-        selectTextOnFocus
-      />
+      <View style={styles.displayRow}>
+        <QuantityDisplay
+          label={label}
+          field={field}
+          error={error}
+          width={contentWidth}
+          onChangeText={(text) => changeField(setFieldText(field, text))}
+        />
+      </View>
+      <Keypad onKeyPress={(key) => changeField(applyKey(field, key))} />
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  displayRow: { flexDirection: 'row' },
+});
