@@ -7,7 +7,6 @@ export default {
   recoveredCallLabel: 'Recovered from watch',
   infusionStopped: 'stopped',
   formatButtonCount: (count) => (count === 0 ? 'No buttons' : formatCount(count, 'button')),
-  formatEventCount: (count) => formatCount(count, 'event'),
 
   statuses: {
     unpaired: {
@@ -75,34 +74,35 @@ export default {
     },
   },
   noticesTitle: 'From your watch',
-  formatNoticeCount: (count) => `${count} notices from your watch`,
-  onPhone: 'Phone',
-  onWatch: 'Watch',
-  inProgress: 'In progress',
+  devices: { phone: 'Phone', watch: 'Watch' },
   samePatient: 'Same patient: merge',
   newPatient: 'New patient: end the earlier call',
   continueWatchCall: 'New patient: continue the watch call',
   endWatchCall: 'End the watch call',
   mergeInto: 'Merge into…',
   keepSeparate: 'Keep separate',
-  reviewCall: 'Review call',
   dismiss: 'Dismiss',
 
   endEarlier: {
-    formatTitle: (label) => `End “${label}”?`,
-    formatMessage: (label) => `“${label}” continues on the phone and the watch.`,
+    phone: {
+      title: 'End the phone’s call?',
+      message: 'It started first. The watch’s call continues on both devices.',
+    },
+    watch: {
+      title: 'End the watch’s call?',
+      message: 'It started first. The phone’s call continues on both devices.',
+    },
   },
 
   merge: {
-    pickerSubtitle: 'Choose the call of the same patient',
-    eventsSection: 'Events to move',
-    callsSection: 'Calls, nearest in time first',
-    formatMoreEvents: (count) => `and ${count} more`,
+    pickerSubtitle: 'Choose the same patient’s call',
+    sourceSection: 'Move the events of',
+    targetsSection: 'Into (nearest in time first)',
     showMore: 'Show more calls',
     noTargets: 'There is no other call to merge into.',
     formatTitle: (label) => `Merge into “${label}”?`,
     message: 'The watch’s events move into that call with their own times. This cannot be undone.',
-    endsWatchCall: 'That call has ended, so the call on the watch ends too.',
+    endsRunningCall: 'That call has ended, so the call on the watch ends too.',
     confirm: 'Merge',
     formatDone: (label) => `Merged into “${label}”`,
   },
@@ -111,6 +111,6 @@ export default {
     mergeUnavailable: () => 'Not merged: one of the calls could not be opened. Nothing changed.',
     mergeTooLarge: ({ maxCount }) =>
       `Not merged: a call holds ${formatCount(maxCount, 'event')}. Both calls are kept.`,
-    watchCallUnavailable: () => 'The watch’s call could not be opened. Nothing changed.',
+    watchCallUnavailable: () => 'The watch’s call could not be continued. It is still in History.',
   },
 };

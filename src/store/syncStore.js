@@ -95,12 +95,12 @@ export function createSyncStore({ saveSyncState, ...dependencies }) {
           return result;
         }),
 
-      /** Answers the parallelCall notice with "New patient". Resolves to a Result. */
-      continueLaterCall: () =>
+      /** Continues the watch's parallel call on the phone. Resolves to a Result. */
+      activateWatchCall: () =>
         enqueueTask(async () => {
           const notice = findParallelNotice(syncState.getNotices());
           if (!notice) return reject('watchCallUnavailable');
-          const result = await callResolution.continueLaterCall(calls, notice.callId);
+          const result = await callResolution.activateWatchCall(calls, notice.callId);
           if (!result.error) dismissNotice(notice);
           return result;
         }),

@@ -81,7 +81,7 @@ function createPhone(services) {
     logCpr: (action) => logDraft(createCprDraft(action, { cycleSeconds: 120 })),
     changeConfig: (change) => runAction(() => change(phone.stores.config.getState())),
     mergeCalls: (sourceId, targetId) => runAction(() => getSync().mergeCalls(sourceId, targetId)),
-    continueLaterCall: () => runAction(() => getSync().continueLaterCall()),
+    activateWatchCall: () => runAction(() => getSync().activateWatchCall()),
     dismissNotice: (notice) => runAction(() => getSync().dismissNotice(notice)),
     deleteAllData: () => runAction(() => phone.stores.lifecycle.getState().deleteAllData()),
 

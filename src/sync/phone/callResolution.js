@@ -32,29 +32,16 @@ export async function finishInterruptedMerges(calls, dirtyRecords) {
   }
 }
 
-/**
- * For different patients: of the watch's parallel call and the active call, the one that started
- * later continues on both devices. Resolves to a Result.
- */
-export function continueLaterCall(calls, watchCallId) {
+/** Makes the watch's parallel call the active call, if there is none. Resolves to a Result. */
+export function activateWatchCall(calls, callId) {
   return withOpenCalls(calls, async (openCall) => {
-    await openCall(watchCallId);
-    const { activeCallId, records, endCall, updateRecord } = calls.getState();
-    if (!records[watchCallId]) return reject('watchCallUnavailable');
-
-    const activeRecord = records[activeCallId];
-    if (activeRecord && !isWatchCallLater(records[watchCallId].call, activeRecord.call)) {
-      return accept(activeRecord);
-    }
-    if (activeRecord) endCall();
-    return updateRecord(watchCallId, (record) =>
+    await openCall(callId);
+    const { updateRecord } = calls.getState();
+    const result = updateRecord(callId, (record) =>
       accept({ ...record, call: { ...record.call, status: 'active', endedAt: null } }),
     );
+    return result.error ? reject('watchCallUnavailable') : result;
   });
-}
-
-export function isWatchCallLater(watchCall, phoneCall) {
-  return watchCall.startedAt >= phoneCall.startedAt;
 }
 
 function moveEvents(calls, source) {

@@ -1,12 +1,9 @@
-import { memoizeByReference } from '../../domain/memoize';
 import { parseEnvelope, parseSequenceFields } from '../envelopes';
 import { controlSchema, operationSchema } from '../envelopeSchemas';
 import { applyOperation } from './applyOperation';
 import { createPublisher } from './createPublisher';
 import { addNotice, findParallelNotice } from './notices';
 import { createCallPayload, createConfigPayload } from './snapshotPayloads';
-
-const getConfigPayload = memoizeByReference(createConfigPayload);
 
 /**
  * Returns the phone's side of the link. `syncState` is the result of createSyncState. Messages are
@@ -18,7 +15,7 @@ export function createPhoneEndpoint({ syncState, enqueueTask, onStatusChange, ..
   const publisher = createPublisher({
     services,
     enqueueTask,
-    getConfigPayload: () => getConfigPayload(config.getState()),
+    getConfigPayload: () => createConfigPayload(config.getState()),
     readCallPayload,
     onConfigStatusChange: (isConfigAcknowledged) => onStatusChange({ isConfigAcknowledged }),
   });

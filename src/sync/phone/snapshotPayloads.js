@@ -1,15 +1,16 @@
 import { CATEGORY_COLORS } from '../../domain/colors';
 import { getActiveLayout, getLayoutButtons } from '../../domain/config';
 import { getRecentEvents, getTimeline } from '../../domain/events';
+import { memoizeByReference } from '../../domain/memoize';
 import { RECENT_EVENT_COUNT } from '../envelopes';
 import { getEventTitle } from '../eventTitles';
 
 /** Returns the WatchButton of each button of the active layout with showOnWatch, in order. */
-export function getWatchButtons(config) {
-  return getLayoutButtons(config, getActiveLayout(config))
+export const getWatchButtons = memoizeByReference((config) =>
+  getLayoutButtons(config, getActiveLayout(config))
     .filter((button) => button.showOnWatch)
-    .map((button) => createWatchButton(button, config.drugs));
-}
+    .map((button) => createWatchButton(button, config.drugs)),
+);
 
 export function createConfigPayload(config) {
   const { cycleSeconds, soundOn, use24h } = config.settings;

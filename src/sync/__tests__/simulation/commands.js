@@ -88,7 +88,10 @@ async function answerNotice({ phone, model }, seed) {
   const [notice] = phone.getNotices();
   if (!notice) return;
   if (notice.type === 'lateEvents' || seed % 5 === 0) return phone.dismissNotice(notice);
-  if (notice.type === 'parallelCall' && seed % 2 === 0) return phone.continueLaterCall();
+  if (notice.type === 'parallelCall' && seed % 2 === 0) {
+    await phone.endCall();
+    return phone.activateWatchCall();
+  }
 
   const endedIds = phone.stores.history.getState().entries.map((entry) => entry.id);
   const otherIds = [phone.getActiveCallId(), ...endedIds].filter(

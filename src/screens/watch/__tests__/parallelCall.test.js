@@ -1,0 +1,81 @@
+import { screen } from '@testing-library/react-native';
+
+import { renderAppWithWatch } from './renderAppWithWatch';
+
+const NOTICE_TITLE = 'The watch is in a separate call';
+
+/** Starts a call on each device out of reach. Resolves on Active Call, reconnected. */
+async function renderParallelCalls({ isWatchFirst = false } = {}) {
+  const app = await renderAppWithWatch();
+  await app.setReachable(false);
+  if (isWatchFirst) await app.startWatchCall();
+  await app.pressButtons(/^Start call/);
+  if (!isWatchFirst) await app.startWatchCall();
+  await app.tapWatchButton();
+  await app.setReachable(true);
+
+  async function readActiveCall() {
+    return (await app.readStoredRecords()).find(({ call }) => call.status === 'active')?.call;
+  }
+  return { ...app, readActiveCall };
+}
+
+test('the notice does not block logging', async () => {
+  const { pressButtons, readStoredRecords } = await renderParallelCalls();
+
+  await pressButtons(/^Intubation/);
+
+  expect((await readStoredRecords())[0].events).toMatchObject([{ source: 'phone' }]);
+  expect(screen.getByRole('button', { name: NOTICE_TITLE })).toBeOnTheScreen();
+});
+
+test('Same patient moves the events of the watch into the call of the phone', async () => {
+  const { pressButtons, readStoredRecords } = await renderParallelCalls();
+
+  await pressButtons(NOTICE_TITLE, 'Same patient: merge', 'Merge');
+
+  expect(await readStoredRecords()).toMatchObject([
+    { call: { status: 'active' }, events: [{ source: 'watch' }] },
+    { events: [] },
+  ]);
+});
+
+test('the sheet closes and the reminder returns once the notice is answered', async () => {
+  const { pressButtons } = await renderParallelCalls();
+
+  await pressButtons(NOTICE_TITLE, 'New patient: end the earlier call', 'End call');
+
+  expect(screen.getByText('Do not enter patient-identifiable information.')).toBeOnTheScreen();
+});
+
+test.each([
+  ['watch', { isWatchFirst: false }],
+  ['phone', { isWatchFirst: true }],
+])(
+  'New patient continues the later call, from the %s, on both devices',
+  async (createdOn, options) => {
+    const { pressButtons, readActiveCall, getWatchCallId } = await renderParallelCalls(options);
+
+    await pressButtons(NOTICE_TITLE, 'New patient: end the earlier call', 'End call');
+
+    expect(await readActiveCall()).toMatchObject({ createdOn, id: getWatchCallId() });
+  },
+);
+
+test('the call of the watch can be continued after that of the phone has ended', async () => {
+  const { pressButtons, readActiveCall } = await renderParallelCalls();
+  await pressButtons('End call', 'End call', 'Back');
+
+  await pressButtons('New patient: continue the watch call');
+
+  expect(await readActiveCall()).toMatchObject({ createdOn: 'watch' });
+});
+
+test('the call of the watch can be ended after that of the phone', async () => {
+  const { pressButtons, getWatchCallId } = await renderParallelCalls();
+  await pressButtons('End call', 'End call', 'Back');
+
+  await pressButtons('End the watch call');
+
+  expect(getWatchCallId()).toBeNull();
+});

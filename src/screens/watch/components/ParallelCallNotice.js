@@ -1,0 +1,45 @@
+import { Button } from '../../../components';
+import { MESSAGES } from '../../../i18n';
+import useCallEntry from '../hooks/useCallEntry';
+import useConfirmMerge from '../hooks/useConfirmMerge';
+import useContinueLaterCall from '../hooks/useContinueLaterCall';
+import NoticeCard from './NoticeCard';
+
+/** Asks whether the calls that the phone and the watch each started are of the same patient. */
+export default function ParallelCallNotice({ notice, navigation, onDismiss }) {
+  const { samePatient, newPatient, continueWatchCall, endWatchCall } = MESSAGES.watch;
+  const phoneEntry = useCallEntry(notice.phoneCallId);
+  const watchEntry = useCallEntry(notice.callId);
+  const confirmMerge = useConfirmMerge(navigation);
+  const continueLaterCall = useContinueLaterCall(notice, navigation);
+  if (!watchEntry) return null;
+
+  const isPhoneCallActive = phoneEntry?.status === 'active';
+  const callRows = [
+    { entry: phoneEntry, device: 'phone' },
+    { entry: watchEntry, device: 'watch' },
+  ];
+
+  return (
+    <NoticeCard notice={notice} callRows={callRows} navigation={navigation}>
+      {phoneEntry && (
+        <Choice
+          label={samePatient}
+          onPress={() =>
+            confirmMerge({ source: watchEntry, target: phoneEntry, isSourceRunning: true })
+          }
+        />
+      )}
+      <Choice
+        label={isPhoneCallActive ? newPatient : continueWatchCall}
+        onPress={() => continueLaterCall(watchEntry, phoneEntry)}
+      />
+      {!isPhoneCallActive && <Choice label={endWatchCall} onPress={onDismiss} />}
+    </NoticeCard>
+  );
+}
+
+// The choices look alike, because the app cannot know which one is right.
+function Choice(buttonProps) {
+  return <Button variant="outlined" size="regular" {...buttonProps} />;
+}
