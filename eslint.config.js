@@ -5,7 +5,7 @@ const globals = require('globals');
 const TEST_FILES = ['**/__tests__/**', 'dev/testing/**', 'scripts/native/**'];
 
 // The directories of src/ that each one may import.
-const UI_DEPENDENCIES = ['constants', 'domain', 'hooks', 'i18n', 'store', 'sync'];
+const UI_DEPENDENCIES = ['constants', 'domain', 'i18n', 'store', 'sync'];
 const LAYER_DEPENDENCIES = {
   domain: [],
   constants: ['domain'],
@@ -15,8 +15,8 @@ const LAYER_DEPENDENCIES = {
   sync: ['domain', 'i18n'],
   store: ['domain', 'storage', 'sync'],
   hooks: UI_DEPENDENCIES,
-  components: UI_DEPENDENCIES,
-  screens: [...UI_DEPENDENCIES, 'components'],
+  components: [...UI_DEPENDENCIES, 'hooks'],
+  screens: [...UI_DEPENDENCIES, 'hooks', 'components'],
 };
 
 const LAYER_ZONES = Object.entries(LAYER_DEPENDENCIES).map(([layer, dependencies]) => ({

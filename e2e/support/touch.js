@@ -3,7 +3,7 @@ const MOVE_STEP_MS = 20;
 
 /** Returns the center of `locator` once it has stopped moving. */
 async function getCenter(locator) {
-  await locator.tap({ trial: true });
+  await locator.hover();
   const { x, y, width, height } = await locator.boundingBox();
   return { x: x + width / 2, y: y + height / 2 };
 }

@@ -7,7 +7,7 @@ import useFrame from '../hooks/useFrame';
 import usePalette from '../hooks/usePalette';
 import AppText from './AppText';
 import Icon from './Icon';
-import { getLabelFontSize, getTileMetrics } from './tileMetrics';
+import { getLabelFontSize, getTileMetrics, MIN_FONT_SIZE } from './tileMetrics';
 
 /**
  * The face of an EventButton in a grid of `columns`; the caller makes it pressable. Its lower
@@ -20,16 +20,18 @@ export default function EventTile({ button, columns, statusText, statusIcon }) {
   const tone = getToneName(button.color);
   const labelScale = Math.min(fontScale, MAX_FONT_SCALE.fixedSlot);
   const fontSize = getLabelFontSize(button.label, metrics, labelScale);
-  const sizeStyle = { minHeight: metrics.minHeight, paddingHorizontal: metrics.padding };
+  const labelStyle = {
+    fontSize,
+    lineHeight: Math.round(fontSize * 1.2),
+    letterSpacing: fontSize === MIN_FONT_SIZE ? -0.5 : 0,
+  };
 
   return (
-    <View style={[styles.tile, getTintStyle(palette, tone), sizeStyle]}>
+    <View
+      style={[styles.tile, getTintStyle(palette, tone), { paddingHorizontal: metrics.padding }]}
+    >
       <View style={styles.labels}>
-        <AppText
-          variant="tile"
-          allowFontScaling={false}
-          style={[styles.shrinkable, { fontSize, lineHeight: Math.round(fontSize * 1.2) }]}
-        >
+        <AppText variant="tile" allowFontScaling={false} style={[styles.shrinkable, labelStyle]}>
           {button.label}
         </AppText>
         {button.dosePreset && (
@@ -61,6 +63,7 @@ export default function EventTile({ button, columns, statusText, statusIcon }) {
 const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
+    minHeight: 79,
     justifyContent: 'space-between',
     gap: 2,
     paddingVertical: 9,

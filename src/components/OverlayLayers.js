@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useLifecycleStore, useOverlayStore } from '../hooks/useStores';
 import ConfirmationDialog from './ConfirmationDialog';
+import DoubleTapBlocker from './DoubleTapBlocker';
 import MessageHost from './MessageHost';
 import SheetHost from './SheetHost';
 
@@ -23,6 +24,7 @@ export default function OverlayLayers({ children }) {
       </Layer>
       {dialog && <ConfirmationDialog {...dialog} onClose={closeDialog} />}
       <MessageHost />
+      <DoubleTapBlocker />
     </Layer>
   );
 }

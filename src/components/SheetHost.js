@@ -1,13 +1,12 @@
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { DOUBLE_TAP_INTERVAL_MS } from '../domain/limits';
 import { useOverlayStore } from '../hooks/useStores';
-import { SheetContext } from './sheetContext';
+import { SHEET_ANIMATION_MS, SheetContext } from './sheetContext';
 
 /**
- * Mounts the open sheet. A closing sheet consumes touches for DOUBLE_TAP_INTERVAL_MS, so a double
- * tap on Save neither saves twice nor reaches Undo, which lies under it.
+ * Mounts the open sheet until it has slid out. A closing sheet also captures the touches that were
+ * queued before it closed, so Save runs once however busy the JavaScript thread was.
  */
 export default function SheetHost() {
   const sheet = useOverlayStore((state) => state.sheet);
@@ -16,7 +15,7 @@ export default function SheetHost() {
 
   useEffect(() => {
     if (!isClosing) return undefined;
-    const timeoutId = setTimeout(removeSheet, DOUBLE_TAP_INTERVAL_MS);
+    const timeoutId = setTimeout(removeSheet, SHEET_ANIMATION_MS);
     return () => clearTimeout(timeoutId);
   }, [isClosing, removeSheet]);
 
@@ -32,7 +31,6 @@ export default function SheetHost() {
       <SheetContext value={sheet}>
         <sheet.Component {...sheet.props} />
       </SheetContext>
-      {isClosing && <View style={StyleSheet.absoluteFill} />}
     </View>
   );
 }

@@ -7,6 +7,7 @@ export { default as CallTimer } from './CallTimer';
 export { default as Card } from './Card';
 export { default as CardList } from './CardList';
 export { default as Checkbox } from './Checkbox';
+export { default as ConfirmationDialog } from './ConfirmationDialog';
 export { default as Dialog } from './Dialog';
 export { default as Divider } from './Divider';
 export { default as EmptyState } from './EmptyState';

@@ -1,10 +1,10 @@
 import { BORDER_WIDTH, SPACING } from '../constants';
 
-const MIN_FONT_SIZE = 12;
+export const MIN_FONT_SIZE = 12;
 const METRICS_BY_COLUMNS = {
-  2: { maxFontSize: 18, padding: 11, minHeight: 79 },
-  3: { maxFontSize: 16, padding: 10, minHeight: 79 },
-  4: { maxFontSize: 15, padding: 6, minHeight: 79 },
+  2: { maxFontSize: 18, padding: 11 },
+  3: { maxFontSize: 16, padding: 10 },
+  4: { maxFontSize: 15, padding: 4 },
 };
 
 // Upper estimates of glyph widths in the bold system fonts, in em.
@@ -16,7 +16,7 @@ const GLYPH_WIDTHS = [
 ];
 const WIDE_GLYPH_EM = 1.2;
 
-/** Returns `{ width, minHeight, padding, maxFontSize }` of a tile in a grid of `columns`. */
+/** Returns `{ width, padding, maxFontSize }` of a tile in a grid of `columns`. */
 export function getTileMetrics(contentWidth, columns) {
   const width = (contentWidth - SPACING.small * (columns - 1)) / columns;
   return { width, ...METRICS_BY_COLUMNS[columns] };

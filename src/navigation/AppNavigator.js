@@ -23,12 +23,7 @@ const { Navigator, Group, Screen } = createStackNavigator();
 
 export default function AppNavigator() {
   const isAccepted = useConfigStore((state) => state.settings.disclaimerAcceptedAt !== null);
-
-  // Delete all data clears the acceptance, but the disclaimer returns only at the next launch.
-  const [hasPassedDisclaimer, setHasPassedDisclaimer] = useState(isAccepted);
-  if (isAccepted && !hasPassedDisclaimer) setHasPassedDisclaimer(true);
-
-  return hasPassedDisclaimer ? <ScreenStack /> : <DisclaimerScreen />;
+  return isAccepted ? <ScreenStack /> : <DisclaimerScreen />;
 }
 
 function ScreenStack() {
