@@ -5,9 +5,9 @@ import { DARK_PALETTE } from '../src/constants';
 import { PaletteContext } from '../src/hooks/usePalette';
 import { ServicesContext } from '../src/hooks/useServices';
 import { StoresContext } from '../src/hooks/useStores';
-import { BACKGROUND_COLOR, LARGE_SCREEN_DIAMETER, SCREEN_METRICS } from './constants';
+import { BACKGROUND_COLOR } from './constants';
 import useEndpointLaunch from './hooks/useEndpointLaunch';
-import { ScreenMetricsContext } from './hooks/useScreenMetrics';
+import { DiameterContext } from './hooks/useScreenMetrics';
 import ReadFailureScreen from './screens/ReadFailureScreen';
 import { createWatchStores } from './store/createWatchStores';
 import WatchNavigator from './WatchNavigator';
@@ -16,16 +16,15 @@ import WatchNavigator from './WatchNavigator';
 export default function WatchApp({ services }) {
   const [stores] = useState(() => createWatchStores(services));
   const [diameter, setDiameter] = useState(0);
-  const metrics = diameter >= LARGE_SCREEN_DIAMETER ? SCREEN_METRICS.large : SCREEN_METRICS.small;
 
   return (
     <View style={styles.root} onLayout={(event) => setDiameter(event.nativeEvent.layout.width)}>
       <ServicesContext value={services}>
         <StoresContext value={stores}>
           <PaletteContext value={DARK_PALETTE}>
-            <ScreenMetricsContext value={metrics}>
+            <DiameterContext value={diameter}>
               <WatchLaunchGate />
-            </ScreenMetricsContext>
+            </DiameterContext>
           </PaletteContext>
         </StoresContext>
       </ServicesContext>

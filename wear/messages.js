@@ -13,7 +13,14 @@ export const WATCH_MESSAGES = {
   retry: 'Retry',
 
   cpr: {
-    primaryActions: { start: 'Start', pause: 'Pause', resume: 'Resume' },
+    actions: {
+      start: 'Start',
+      pause: 'Pause',
+      resume: 'Resume',
+      pulseCheck: 'Pulse\ncheck',
+      shock: 'Shock',
+      rosc: 'ROSC',
+    },
     formatTotal: (duration) => `Total ${duration}`,
   },
 
@@ -23,6 +30,7 @@ export const WATCH_MESSAGES = {
 
   saveFailure: {
     title: 'Could not save',
+    timeIsKept: 'It keeps the time of your tap.',
     discard: 'Discard',
     callChanged: 'The call has changed. Add this on your phone.',
   },

@@ -15,6 +15,6 @@ export default function CenteredScreen({ above, below, children }) {
 
 const styles = StyleSheet.create({
   above: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
-  center: { marginHorizontal: '11%', marginVertical: 8, gap: 2 },
-  below: { flex: 1, width: '64%', alignSelf: 'center' },
+  center: { marginHorizontal: '11%', marginVertical: 6, gap: 2 },
+  below: { flex: 1, width: '66%', alignSelf: 'center' },
 });

@@ -20,7 +20,8 @@ export default function CprControls() {
   const primaryButton = (
     <PillButton
       key={primaryAction}
-      label={WATCH_MESSAGES.cpr.primaryActions[primaryAction]}
+      label={WATCH_MESSAGES.cpr.actions[primaryAction]}
+      isHalfWidth
       aria-label={MESSAGES.cpr.actions[primaryAction]}
       onPress={(tapTimeMs) => acceptTap() && logCpr(primaryAction, tapTimeMs)}
     />
@@ -28,7 +29,8 @@ export default function CprControls() {
 
   const renderButton = (action) => (
     <PillButton
-      label={MESSAGES.cpr.actions[action]}
+      label={WATCH_MESSAGES.cpr.actions[action]}
+      isHalfWidth
       tone={ACTION_TONES[action]}
       disabled={!isActionOffered(session.state, action)}
       onPress={(tapTimeMs) => logCpr(action, tapTimeMs)}

@@ -10,7 +10,7 @@ import { useEndpointStore } from '../hooks/useWatchStores';
 
 const RING_APPEARANCE = {
   warning: { tone: 'amber', borderWidth: 3, durationMs: WARNING_THRESHOLD_MS },
-  cycleEnd: { tone: 'red', borderWidth: 6, durationMs: 4000 },
+  cycleEnd: { tone: 'red', borderWidth: 5, durationMs: 4000 },
 };
 
 /** The visible part of each CPR cue: a ring along the edge of every screen. Touches pass through it. */

@@ -13,6 +13,7 @@ export default function PillButton({
   tone,
   icon,
   textVariant = 'button',
+  isHalfWidth = false,
   style,
   children,
   ...touchableProps
@@ -22,7 +23,10 @@ export default function PillButton({
   const color = tone ?? 'onFill';
 
   return (
-    <GuardedTouchable style={[styles.pill, { backgroundColor }, style]} {...touchableProps}>
+    <GuardedTouchable
+      style={[styles.pill, isHalfWidth && styles.halfWidth, { backgroundColor }, style]}
+      {...touchableProps}
+    >
       {icon && <Icon name={icon} size={16} color={color} />}
       <WatchText variant={textVariant} color={color} style={styles.label}>
         {label}
@@ -39,9 +43,10 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 6,
-    paddingHorizontal: SPACING.small,
+    paddingHorizontal: SPACING.medium,
     paddingVertical: 3,
     borderRadius: PILL_RADIUS,
   },
+  halfWidth: { paddingHorizontal: 2 },
   label: { flexShrink: 1, maxWidth: '100%' },
 });

@@ -11,6 +11,7 @@ export default function RhythmButtons() {
     <PillButton
       label={MESSAGES.cpr.rhythms[rhythm]}
       tone="teal"
+      isHalfWidth
       onPress={(tapTimeMs) => logCpr('rhythm', tapTimeMs, rhythm)}
     />
   );

@@ -1,8 +1,11 @@
 import { createContext, useContext } from 'react';
 
-export const ScreenMetricsContext = createContext(null);
+import { LARGE_SCREEN_DIAMETER, SCREEN_METRICS } from '../constants';
 
-/** Returns the entry of SCREEN_METRICS for the measured screen. */
+export const DiameterContext = createContext(0);
+
+/** Returns the measured `diameter` of the screen and its entry of SCREEN_METRICS. */
 export default function useScreenMetrics() {
-  return useContext(ScreenMetricsContext);
+  const diameter = useContext(DiameterContext);
+  return { diameter, ...SCREEN_METRICS[diameter >= LARGE_SCREEN_DIAMETER ? 'large' : 'small'] };
 }

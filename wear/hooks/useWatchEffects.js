@@ -5,6 +5,7 @@ import { getElapsedMs } from '../../src/domain/time';
 import useClockTick from '../../src/hooks/useClockTick';
 import useCprCues from '../../src/hooks/useCprCues';
 import useCprNotifications from '../../src/hooks/useCprNotifications';
+import useKeepAwake from '../../src/hooks/useKeepAwake';
 import useServices from '../../src/hooks/useServices';
 import { usePermissionStore } from '../../src/hooks/useStores';
 import { MESSAGES } from '../../src/i18n';
@@ -30,18 +31,6 @@ export default function useWatchEffects() {
   useEffect(() => {
     runBestEffort(() => wearSystem.enableRotaryScrolling());
   }, [wearSystem]);
-}
-
-function useKeepAwake(isEnabled) {
-  const { keepAwake } = useServices();
-
-  useEffect(() => {
-    if (!isEnabled) return undefined;
-    runBestEffort(() => keepAwake.activate());
-    return () => {
-      runBestEffort(() => keepAwake.deactivate());
-    };
-  }, [isEnabled, keepAwake]);
 }
 
 /** Has no cleanup, because the indicator must outlast the activity that it reopens. */

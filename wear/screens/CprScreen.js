@@ -1,3 +1,6 @@
+import { StyleSheet, View } from 'react-native';
+
+import Icon from '../../src/components/Icon';
 import useBackHandler from '../../src/hooks/useBackHandler';
 import { MESSAGES } from '../../src/i18n';
 import CprControls from '../components/CprControls';
@@ -13,16 +16,22 @@ import useScreenMetrics from '../hooks/useScreenMetrics';
 import { useEndpointStore } from '../hooks/useWatchStores';
 
 export default function CprScreen({ onBack }) {
-  const { cprHeaderHeight } = useScreenMetrics();
+  const { cprHeaderHeight, diameter, gap } = useScreenMetrics();
   const buttons = useEndpointStore((state) => state.display.buttons);
   const oneTapMedications = buttons.filter((button) => button.dose?.amount);
   useBackHandler(onBack);
 
   return (
     <ListScreen header={<CprHeader />} headerHeight={cprHeaderHeight} onDismiss={onBack}>
-      <CprControls />
+      {/* Fills the screen, so that a missed tap cannot reach a partly visible medication. */}
+      <View style={{ minHeight: diameter - cprHeaderHeight, gap }}>
+        <CprControls />
+        <View style={styles.footer}>
+          <CprTotal />
+          <Icon name="chevron-down" size={10} color="onSurfaceMuted" />
+        </View>
+      </View>
       <ListSection>
-        <CprTotal />
         <EventButtons buttons={oneTapMedications} />
       </ListSection>
       <RhythmButtons />
@@ -38,3 +47,7 @@ export default function CprScreen({ onBack }) {
     </ListScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  footer: { alignItems: 'center', marginTop: -2 },
+});

@@ -15,6 +15,8 @@ const TEXT = WATCH_MESSAGES.saveFailure;
 export default function SaveFailureScreen({ tap }) {
   // A retry logs into the call on screen, which must be the one that the tap was made in.
   const canRetry = useEndpointStore((state) => state.display.call?.id === tap.callId);
+  // After the first failure, a user who taps again without looking must not hit Discard.
+  const canDiscard = tap.isRetry || !canRetry;
   const retryTap = useTapStore((state) => state.retryTap);
   const discardTap = useTapStore((state) => state.discardTap);
   useAnnouncement(`${TEXT.title} ${tap.title}`);
@@ -22,7 +24,13 @@ export default function SaveFailureScreen({ tap }) {
   return (
     <CenteredScreen
       above={<TapSummary tap={tap} />}
-      below={<PillButton label={TEXT.discard} tone="slate" onPress={() => discardTap(tap)} />}
+      below={
+        canDiscard ? (
+          <PillButton label={TEXT.discard} tone="slate" onPress={() => discardTap(tap)} />
+        ) : (
+          <WatchText color="onSurfaceMuted">{TEXT.timeIsKept}</WatchText>
+        )
+      }
     >
       {canRetry ? (
         <PillButton

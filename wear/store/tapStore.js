@@ -12,8 +12,8 @@ export function createTapStore({ services, endpoint }) {
   const confirmTap = () => runBestEffort(() => services.haptics.confirmTap());
 
   return createStore((set, get) => {
-    async function submitTap({ title, tapTimeMs, saveTap }) {
-      const tap = { title, tapTimeMs, saveTap, callId: getCallId() };
+    async function submitTap({ title, tapTimeMs, saveTap, isRetry = false }) {
+      const tap = { title, tapTimeMs, saveTap, isRetry, callId: getCallId() };
       const { error } = await saveTap();
       if (!error) {
         confirmTap();
@@ -59,7 +59,7 @@ export function createTapStore({ services, endpoint }) {
       async retryTap(tap) {
         if (!get().unsavedTaps.includes(tap)) return;
         get().discardTap(tap);
-        await submitTap(tap);
+        await submitTap({ ...tap, isRetry: true });
       },
 
       discardTap: (tap) => set({ unsavedTaps: get().unsavedTaps.filter((other) => other !== tap) }),
