@@ -70,7 +70,7 @@ export default {
       formatTitle: (count) =>
         `${formatCount(count, 'watch entry', 'watch entries')} could not be read`,
       formatMessage: () =>
-        'Check the timeline and add anything that is missing. Update Callstamp on both devices.',
+        'Check the timeline for a missing or extra event, and update Callstamp on both devices.',
     },
   },
   noticesTitle: 'From your watch',

@@ -104,6 +104,21 @@ test('an undone event leaves neither a recovered call nor a notice', async () =>
   expect(phone.getNotices()).toEqual([]);
 });
 
+test('an undo that cannot reach its call is reported and blocks nothing', async () => {
+  const { phone, watch, link } = await createDevicePair();
+  const { value: operation } = await watch.logButton('Intubation');
+  link.setReachable(false);
+  await watch.undoLastTap();
+  await phone.endCall();
+  await phone.launch();
+  phone.storage.unreadableKeys.add(getCallKey(operation.callId));
+
+  await reconnect(link);
+
+  expect(phone.getNotices()).toMatchObject([{ type: 'invalidEntry' }]);
+  expect(watch.getDisplay().waitingCount).toBe(0);
+});
+
 test('later events follow a recovered call that was merged into the active call', async () => {
   const { phone, watch, link } = await endCallApart();
   const nextCallId = await phone.startCall();

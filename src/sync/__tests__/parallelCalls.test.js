@@ -3,12 +3,12 @@ import { getCallKey } from '../../storage/keys';
 import { advanceTime, createDevicePair, getTimestamp } from './createDevicePair';
 
 /** Each device starts a call out of reach, 10 s apart, and logs one event at 20 s. */
-async function startCallsApart({ order = ['phone', 'watch'], beforeReconnect } = {}) {
+async function startCallsApart({ beforeReconnect } = {}) {
   const pair = await createDevicePair({ hasActiveCall: false });
   const { phone, watch, link } = pair;
   link.setReachable(false);
-  for (const deviceName of order) {
-    await pair[deviceName].startCall();
+  for (const device of [phone, watch]) {
+    await device.startCall();
     await advanceTime(10_000);
   }
   await phone.logText('Lift off');
@@ -36,6 +36,16 @@ test('a call started on the watch becomes the active call of an idle phone', asy
     },
   ]);
   expect(phone.getNotices()).toEqual([]);
+});
+
+test('a start waits for its retry after a failed read', async () => {
+  const { phone, watch } = await createDevicePair({ hasActiveCall: false });
+  jest.spyOn(phone.storage, 'readValue').mockRejectedValueOnce(new Error('read failed'));
+  const { value: operation } = await watch.startCall();
+
+  await advanceTime(1000);
+
+  expect(phone.getActiveCallId()).toBe(operation.call.id);
 });
 
 test('the call of the phone stays active and that of the watch ends at its last event', async () => {
@@ -94,6 +104,21 @@ test('after a merge both devices are in the call of the phone', async () => {
   expect(phone.readLabels()).toEqual([['Lift off', 'Intubation'], []]);
   expect(phone.getNotices()).toEqual([]);
   expect(watch.getDisplay().call.id).toBe(phoneCallId);
+});
+
+test('a merge of two running CPR timers leaves one series of cycle ends', async () => {
+  const { phone, watch, phoneCallId, watchCallId } = await startCallsApart();
+  await watch.logCpr('start');
+  await advanceTime(4000);
+  await phone.logCpr('start');
+  await advanceTime(130_000);
+  await watch.logCpr('shock');
+  await phone.logText('Landed');
+
+  const { value: record } = await phone.mergeCalls(watchCallId, phoneCallId);
+
+  const cycleEnds = record.events.filter(({ action }) => action === 'cycleEnd');
+  expect(cycleEnds).toMatchObject([{ occurredAt: getTimestamp(140) }]);
 });
 
 test('an undo and a tap that were queued during a merge follow it', async () => {

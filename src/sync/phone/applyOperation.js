@@ -7,6 +7,7 @@ import { findDestination, loadRoute } from './routing';
 import { createRecoveredRecord, createWatchCallRecord, createWatchEvent } from './watchRecords';
 import { withOpenCalls } from './withOpenCalls';
 
+/** A handler returns the next notices, or null when the operation must wait for a retry. */
 const HANDLERS = { start: applyStart, log: applyLog, undo: applyUndo };
 
 /**
@@ -21,13 +22,15 @@ export function applyOperation(envelope, context, onApplied) {
   const { operation, callId, call } = envelope.payload;
   return withOpenCalls(context.calls, async (openCall) => {
     const route = await loadRoute(callId ?? call.id, openCall);
-    if (route) onApplied(HANDLERS[operation](envelope, route, context));
+    const nextNotices = route && HANDLERS[operation](envelope, route, context);
+    if (nextNotices) onApplied(nextNotices);
   });
 }
 
 function applyStart({ payload: { call } }, route, { config, calls, history, getNotices }) {
   const { activeCallId, records, insertRecord } = calls.getState();
-  const isStored = route.hasUnreadableCall || (records[call.id] && !isBlank(records[call.id]));
+  if (route.errors.some((error) => error.isReadError)) return null;
+  const isStored = route.errors.length > 0 || (records[call.id] && !isBlank(records[call.id]));
   if (isStored) return getNotices();
 
   const record = createWatchCallRecord(call, config.getState());
@@ -93,7 +96,7 @@ function addEvent(envelope, { callId, spansEvents }, { services: { clock }, conf
 function applyUndo({ payload: { eventId } }, route, { calls, getNotices }) {
   const { records, updateRecord, deleteCall } = calls.getState();
   const holderIds = findCallIdsWithEvent(route, records, eventId);
-  if (holderIds.length === 0 && route.hasUnreadableCall) {
+  if (holderIds.length === 0 && route.errors.length > 0) {
     return addNotice(getNotices(), { type: 'invalidEntry', entryId: eventId });
   }
 

@@ -2,18 +2,20 @@ import { parseEnvelope, parseSequenceFields } from '../envelopes';
 import { controlSchema, operationSchema } from '../envelopeSchemas';
 import { applyOperation } from './applyOperation';
 import { createPublisher } from './createPublisher';
+import { guardLink } from './guardLink';
 import { addNotice, findParallelNotice } from './notices';
 import { createCallPayload, createConfigPayload } from './snapshotPayloads';
 
 /**
- * Returns the phone's side of the link. `syncState` is the result of createSyncState. Messages are
- * handled through enqueueTask, one at a time. onStatusChange receives the fields that changed.
+ * Returns the phone's side of the link. Messages are handled through enqueueTask, one at a time.
+ * onStatusChange receives the status fields that changed.
  */
 export function createPhoneEndpoint({ syncState, enqueueTask, onStatusChange, ...dependencies }) {
   const { services, config, calls, history } = dependencies;
-  const { watchLink } = services;
+  const watchLink = guardLink(services.watchLink);
   const publisher = createPublisher({
-    services,
+    watchLink,
+    clock: services.clock,
     enqueueTask,
     getConfigPayload: () => createConfigPayload(config.getState()),
     readCallPayload,

@@ -8,7 +8,8 @@ const RETRY_DELAYS_MS = [1000, 2000, 4000, 8000, 16_000];
  * readCallPayload() resolves to null when the call cannot be read at present.
  */
 export function createPublisher({
-  services: { watchLink, clock },
+  watchLink,
+  clock,
   enqueueTask,
   getConfigPayload,
   readCallPayload,
@@ -21,7 +22,8 @@ export function createPublisher({
   let isQueued = false;
   let isStarted = false;
   let retryCount = 0;
-  let timer = null;
+  let retryTimer = null;
+  let publishTimer = null;
 
   function raiseVersion(kind) {
     versions[kind] = Math.max(versions[kind] + 1, Math.floor(clock.getNowMs()));
@@ -32,26 +34,23 @@ export function createPublisher({
     onConfigStatusChange(value);
   }
 
-  function setTimer(callback, delayMs) {
-    timer ??= setTimeout(() => {
-      timer = null;
-      callback();
-    }, delayMs);
-  }
-
   function resetRetries() {
-    clearTimeout(timer);
-    timer = null;
+    clearTimeout(retryTimer);
+    retryTimer = null;
     retryCount = 0;
   }
 
+  function retrySnapshots() {
+    retryTimer = null;
+    retryCount += 1;
+    areBothDue ||= !isConfigAcknowledged;
+    if (areBothDue) publish();
+  }
+
   function scheduleRetry() {
-    if (!isStarted || !watchLink.isReachable() || retryCount === RETRY_DELAYS_MS.length) return;
-    setTimer(() => {
-      retryCount += 1;
-      areBothDue ||= !isConfigAcknowledged;
-      if (areBothDue) publish();
-    }, RETRY_DELAYS_MS[retryCount]);
+    if (isStarted && watchLink.isReachable() && retryCount < RETRY_DELAYS_MS.length) {
+      retryTimer ??= setTimeout(retrySnapshots, RETRY_DELAYS_MS[retryCount]);
+    }
   }
 
   async function sendSnapshot(kind, payload) {
@@ -81,6 +80,7 @@ export function createPublisher({
   // Sends are not awaited: a slow one must not delay the operations queued behind this task.
   async function sendSnapshots() {
     isQueued = false;
+    clearTimeout(publishTimer);
     const callPayload = await readCallPayload();
     if (!isStarted) return;
 
@@ -114,7 +114,7 @@ export function createPublisher({
     setConfigAcknowledged(configVersion === versions.config);
     if (configVersion > versions.config) {
       versions.config = configVersion;
-      versionedConfigJson = null;
+      versionedConfigJson = null; // The next send then raises the version.
     }
     versions.callState = Math.max(versions.callState, callStateVersion);
     publishBoth();
@@ -129,7 +129,8 @@ export function createPublisher({
     publishLater() {
       if (!isStarted || !watchLink.isPaired()) return;
       resetRetries();
-      setTimer(publish, 0);
+      clearTimeout(publishTimer);
+      publishTimer = setTimeout(publish, 0);
     },
 
     receiveAcknowledgement({ configVersion }) {
@@ -143,6 +144,7 @@ export function createPublisher({
 
     stop() {
       isStarted = false;
+      clearTimeout(publishTimer);
       resetRetries();
     },
   };

@@ -7,12 +7,15 @@ function getCandidateId(callId, index) {
 }
 
 /**
- * Opens every call that can hold an event logged in callId. Resolves to `{ candidates, openIds,
- * hasUnreadableCall }`, or to null when storage cannot be read. A candidate is `{ id, isRecovered }`
- * with merges followed; the last one is a recovered call that is unmerged or does not exist.
+ * Opens every call that can hold an event logged in callId. Resolves to null when a recovered call
+ * cannot be read at present, and otherwise to a route:
+ * - candidates: `{ id, isRecovered }` with merges followed. Only the last is a recovered call that
+ *   is unmerged, and it may not exist yet.
+ * - openIds: every call that was opened.
+ * - errors: the error of each call that is damaged or could not be read.
  */
 export async function loadRoute(callId, openCall) {
-  const route = { candidates: [], openIds: [], hasUnreadableCall: false };
+  const route = { candidates: [], openIds: [], errors: [] };
 
   async function followMerges(id) {
     const { value: record, error } = await openCall(id);
@@ -28,7 +31,7 @@ export async function loadRoute(callId, openCall) {
     if (isRecovered && error?.isReadError) return null;
 
     if (error?.code === 'callUnreadable') {
-      route.hasUnreadableCall = true;
+      route.errors.push(error);
     } else {
       route.candidates.push({ id, isRecovered });
       if (isRecovered) return route;

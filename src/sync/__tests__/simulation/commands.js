@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { getActiveLayout } from '../../../domain/config';
 import { getPrimaryAction } from '../../../domain/cpr/actions';
