@@ -2,6 +2,8 @@ import { Button, Modal, StyleSheet, Text, View } from 'react-native';
 import { useStore } from 'zustand';
 
 const LETTER_WIDTH = 816;
+const A4_PRINTABLE_WIDTH = 698;
+const FRAME_STYLE = { flex: 1, minWidth: A4_PRINTABLE_WIDTH, border: 0 };
 
 /** Shows the HTML that the fake `printer` last received. Browser only: it renders an iframe. */
 export default function PrintPreview({ printer }) {
@@ -16,7 +18,7 @@ export default function PrintPreview({ printer }) {
           <Button title="Close preview" color="#C2410C" onPress={printer.closePreview} />
         </View>
         <View style={styles.page}>
-          <iframe title="Report" srcDoc={report.html} style={{ flex: 1, border: 0 }} />
+          <iframe title="Report" srcDoc={report.html} style={FRAME_STYLE} />
         </View>
       </View>
     </Modal>
@@ -29,5 +31,5 @@ const styles = StyleSheet.create({
   backdrop: { flex: 1, alignItems: 'center', padding: 12, gap: 12, backgroundColor: '#2A2A2A' },
   toolbar: { ...column, flexDirection: 'row', alignItems: 'center', gap: 12 },
   fileName: { flex: 1, color: '#FFFFFF', fontWeight: '600' },
-  page: { ...column, flex: 1, padding: '4%', backgroundColor: '#FFFFFF' },
+  page: { ...column, flex: 1, padding: '4%', overflowX: 'auto', backgroundColor: '#FFFFFF' },
 });

@@ -29,7 +29,6 @@ export default {
       title: 'Nothing to summarize',
       message: 'Infusions, drug totals, CPR and key times appear here once the call has events.',
     },
-    missingCall: { title: 'Call deleted', message: 'It is no longer on this device.' },
   },
 
   markAll: {
@@ -60,12 +59,9 @@ export default {
     hint: 'The call must contain all of its events.',
   },
 
-  deleteCall: {
-    action: 'Delete call',
-    unavailable: 'End the call before deleting it.',
-    title: 'Delete this call?',
-    message: (label, eventCount) =>
-      `“${label}” and its ${formatCount(eventCount, 'event')} will be deleted. This cannot be undone.`,
+  activeCallDeletion: {
+    title: 'End the call first',
+    message: 'A call in progress cannot be deleted.',
   },
 
   export: {

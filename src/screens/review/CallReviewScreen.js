@@ -1,16 +1,28 @@
+import { useEffect } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
-import { EmptyState, ScreenContainer, ScreenHeader } from '../../components';
+import { ScreenContainer, ScreenHeader } from '../../components';
 import usePalette from '../../hooks/usePalette';
 import { MESSAGES } from '../../i18n';
 import UnreadableCall from '../recovery/UnreadableCall';
 import CallReview from './components/CallReview';
 import useOpenedCall from './hooks/useOpenedCall';
 
-export default function CallReviewScreen({ route }) {
+export default function CallReviewScreen({ navigation, route }) {
   const { callId } = route.params;
   const palette = usePalette();
   const { record, status, retryOpen } = useOpenedCall(callId);
+
+  useEffect(() => {
+    if (status === 'deleted') navigation.goBack();
+  }, [navigation, status]);
+
+  // Watch sync can move all events of this call into another one.
+  const mergedIntoCallId = record?.events.length === 0 ? record.call.mergedIntoCallId : null;
+  useEffect(() => {
+    if (mergedIntoCallId) navigation.setParams({ callId: mergedIntoCallId });
+  }, [navigation, mergedIntoCallId]);
+
   if (status === 'open') return <CallReview key={callId} record={record} />;
 
   return (
@@ -24,13 +36,6 @@ export default function CallReviewScreen({ route }) {
         />
       )}
       {status === 'unreadable' && <UnreadableCall callId={callId} onRetry={retryOpen} />}
-      {status === 'missing' && (
-        <EmptyState
-          icon="trash-outline"
-          tone="slate"
-          {...MESSAGES.review.emptyStates.missingCall}
-        />
-      )}
     </ScreenContainer>
   );
 }

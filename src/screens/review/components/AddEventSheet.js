@@ -4,6 +4,7 @@ import { CardList, ListRow, SectionLabel, Sheet } from '../../../components';
 import { CATEGORY_ICONS } from '../../../constants';
 import { getToneName } from '../../../domain/colors';
 import { getActiveLayout, getLayoutButtons } from '../../../domain/config';
+import { formatDose } from '../../../domain/medications/format';
 import useOverlays from '../../../hooks/useOverlays';
 import { useConfigStore } from '../../../hooks/useStores';
 import { MESSAGES } from '../../../i18n';
@@ -54,6 +55,7 @@ export default function AddEventSheet({ callId }) {
               <ListRow
                 key={button.id}
                 title={button.label}
+                value={button.dosePreset && formatDose(button.dosePreset)}
                 icon={CATEGORY_ICONS[button.category]}
                 tone={getToneName(button.color)}
                 onPress={() => openButtonSheet(button)}

@@ -18,7 +18,7 @@ export default function CallTimesSheet({ record }) {
   const { closeSheet } = useOverlays();
   const setCallTimes = useCallStore((state) => state.setCallTimes);
   const timeFormat = useTimeFormat(call);
-  const [saveError, setSaveError] = useState(null);
+  const [rejection, setRejection] = useState(null);
 
   const start = useTimeInput({
     initialMs: Date.parse(call.startedAt),
@@ -34,15 +34,15 @@ export default function CallTimesSheet({ record }) {
   function saveTimes() {
     const startTime = start.commitTime();
     const endTime = end.commitTime();
-    setSaveError(null);
     if (startTime.error || endTime.error) return;
 
     const times = { startedAtMs: startTime.value, endedAtMs: endTime.value };
     const { error } = setCallTimes(call.id, times);
-    if (error) setSaveError(formatError(error, timeFormat));
+    if (error) setRejection({ ...times, error });
     else closeSheet();
   }
 
+  const isRejected = rejection?.startedAtMs === start.timeMs && rejection.endedAtMs === end.timeMs;
   const formatInputDate = (input) => formatWithPattern(input.timeMs, 'ddd, MMM D', timeFormat);
 
   return (
@@ -51,7 +51,7 @@ export default function CallTimesSheet({ record }) {
       subtitle={TEXT.hint}
       gap={SPACING.large}
       isDirty={start.isDirty || end.isDirty}
-      error={saveError}
+      error={isRejected ? formatError(rejection.error, timeFormat) : null}
       footer={<Button label={MESSAGES.common.save} onPress={saveTimes} />}
     >
       <TimeField label={TEXT.start} input={start} hint={formatInputDate(start)} />

@@ -1,4 +1,4 @@
-import { useCallback } from 'react';
+import { useCallback, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Card, OptionGroup } from '../../../components';
@@ -11,7 +11,8 @@ import DocumentedProgress from './DocumentedProgress';
 import TimelineActions from './TimelineActions';
 import TimelineList from './TimelineList';
 
-export default function TimelineTab({ record, filterName, onFilterChange }) {
+export default function TimelineTab({ record }) {
+  const [filterName, setFilterName] = useState('all');
   const setDocumented = useCallStore((state) => state.setDocumented);
   const { retainedIds, retainId } = useRetainedIds();
   const { documentedCount, eventCount } = getProgress(record.events);
@@ -41,7 +42,7 @@ export default function TimelineTab({ record, filterName, onFilterChange }) {
             label={MESSAGES.review.filterLabel}
             options={filterOptions}
             value={filterName}
-            onChange={(name) => onFilterChange(name)}
+            onChange={(name) => setFilterName(name)}
             selectedVariant="filled"
           />
         </>

@@ -1,22 +1,19 @@
-import { useNavigation } from '@react-navigation/native';
-
 import { MenuSheet, TextPromptSheet } from '../../../components';
-import { getDefaultCallLabel } from '../../../domain/calls';
-import { getProgress } from '../../../domain/events';
+import { createIndexEntry, getDefaultCallLabel } from '../../../domain/calls';
 import { LIMITS } from '../../../domain/limits';
 import useOverlays from '../../../hooks/useOverlays';
 import { useStores } from '../../../hooks/useStores';
 import { MESSAGES } from '../../../i18n';
+import useConfirmDeleteCall from '../../history/hooks/useConfirmDeleteCall';
 import CallTimesSheet from '../components/CallTimesSheet';
 
 const TEXT = MESSAGES.review;
 
 /** Returns the function that opens the menu of actions on `call`. */
 export default function useCallMenu(call) {
-  const navigation = useNavigation();
   const { calls } = useStores();
   const { openSheet, showDialog } = useOverlays();
-  const isActive = call.status === 'active';
+  const confirmDeleteCall = useConfirmDeleteCall();
 
   function openRenameSheet() {
     openSheet(TextPromptSheet, {
@@ -29,38 +26,27 @@ export default function useCallMenu(call) {
     });
   }
 
-  function openTimesSheet() {
-    openSheet(CallTimesSheet, { record: calls.getState().records[call.id] });
-  }
-
-  function confirmDelete() {
-    const { eventCount } = getProgress(calls.getState().records[call.id].events);
-    showDialog({
-      icon: 'trash-outline',
-      title: TEXT.deleteCall.title,
-      message: TEXT.deleteCall.message(call.label, eventCount),
-      confirmLabel: MESSAGES.common.delete,
-      isDestructive: true,
-      onConfirm() {
-        navigation.goBack();
-        calls.getState().deleteCall(call.id);
-      },
-    });
+  function requestDeletion(record) {
+    if (call.status === 'active') showDialog(TEXT.activeCallDeletion);
+    else confirmDeleteCall(createIndexEntry(record));
   }
 
   return function openCallMenu() {
+    const record = calls.getState().records[call.id];
     openSheet(MenuSheet, {
       title: call.label,
       items: [
-        { label: TEXT.rename.action, icon: 'pencil-outline', onPress: openRenameSheet },
-        { label: TEXT.callTimes.action, icon: 'time-outline', onPress: openTimesSheet },
+        { label: TEXT.rename.action, icon: 'create-outline', onPress: openRenameSheet },
         {
-          label: TEXT.deleteCall.action,
-          description: isActive ? TEXT.deleteCall.unavailable : null,
+          label: TEXT.callTimes.action,
+          icon: 'time-outline',
+          onPress: () => openSheet(CallTimesSheet, { record }),
+        },
+        {
+          label: MESSAGES.history.deleteCall,
           icon: 'trash-outline',
           isDestructive: true,
-          disabled: isActive,
-          onPress: confirmDelete,
+          onPress: () => requestDeletion(record),
         },
       ],
     });

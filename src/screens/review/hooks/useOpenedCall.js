@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 
 import { useCallStore, useStores } from '../../../hooks/useStores';
 
-/** Keeps the call open while mounted. `status` is 'loading', 'open', 'unreadable' or 'missing'. */
+/** Keeps the call open while mounted. `status` is 'loading', 'open', 'unreadable' or 'deleted'. */
 export default function useOpenedCall(callId) {
   const { calls } = useStores();
   const record = useCallStore((state) => state.records[callId]);
@@ -13,8 +13,8 @@ export default function useOpenedCall(callId) {
     const { openCall, closeCall } = calls.getState();
     let isCurrent = true;
     openCall(callId).then(({ error }) => {
-      if (!isCurrent) return;
-      setStatusWithoutRecord(error?.code === 'callUnreadable' ? 'unreadable' : 'missing');
+      // Once the call has opened, only its deletion removes the record.
+      if (isCurrent) setStatusWithoutRecord(error ? 'unreadable' : 'deleted');
     });
     return () => {
       isCurrent = false;

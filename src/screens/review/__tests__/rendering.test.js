@@ -1,0 +1,37 @@
+import Checkbox from '../../../components/Checkbox';
+import {
+  createButtonEntry,
+  createCprEntry,
+  createInfusionEntry,
+} from '../../../domain/review/__tests__/fixtures';
+import { getRowLabels, pressControl, renderReview } from './renderReview';
+
+// Each render of a row renders its Checkbox once.
+jest.mock('../../../components/Checkbox', () => jest.fn(() => null));
+
+const ENTRIES = [
+  createInfusionEntry(60, 'infusionStart', 4, { label: 'Levophed' }),
+  createInfusionEntry(120, 'titrate', 8),
+  createCprEntry(180, 'start'),
+  createCprEntry(330, 'rosc'),
+];
+
+test.each([
+  ['Levophed', /^All/],
+  ['CPR started', /^All/],
+  ['ROSC', /^Undocumented/],
+])('marking %s under the filter %s re-renders no other row', async (label, filterName) => {
+  await renderReview(ENTRIES);
+  await pressControl('radio', filterName);
+  Checkbox.mockClear();
+
+  await pressControl('checkbox', `Documented: ${label}`);
+
+  expect(Checkbox).toHaveBeenCalledTimes(1);
+});
+
+test('a timeline of 600 events renders only its first rows', async () => {
+  await renderReview(Array.from({ length: 600 }, (_, index) => createButtonEntry(index, 'Vitals')));
+
+  expect(getRowLabels()).toHaveLength(10);
+});
