@@ -6,7 +6,7 @@ const PREVIEW_PORT = 4173;
 const PREVIEW_URL = `http://127.0.0.1:${PREVIEW_PORT}`;
 
 // BASE_URL points the tests at a running `npm run dev` instead of the exported preview.
-const { BASE_URL } = process.env;
+const BASE_URL = process.env.BASE_URL;
 
 module.exports = defineConfig({
   testDir: 'e2e',
