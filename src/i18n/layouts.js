@@ -8,7 +8,7 @@ export default {
   title: 'Layouts & Buttons',
   formatButtonCount,
   formatLayoutCount: (count) => formatCount(count, 'layout'),
-  listHint: 'Calls and your watch show the buttons of the active layout.',
+  listHint: 'Calls and your watch use the active layout.',
   active: 'Active layout',
   formatHiddenCount: (count) => `+${count} more`,
   describeLayout: ({ columns, buttonIds }) =>

@@ -61,7 +61,7 @@ function SearchableCallList({ entries }) {
           style={styles.aboveKeyboard}
         />
       ) : (
-        <CallSectionList entries={matchingEntries} />
+        <CallSectionList entries={matchingEntries} query={listQuery} />
       )}
     </>
   );

@@ -1,5 +1,5 @@
 import { TONE_COLORS } from '../../colors';
-import { changeCategory, changeDrug } from '../buttonForm';
+import { changeCategory, changeDrug, getShortcutLabel } from '../buttonForm';
 import { createButton } from '../buttons';
 import { createTestConfig, DOSE_PRESET } from './createTestConfig';
 
@@ -40,5 +40,18 @@ describe('changeDrug', () => {
 
   test('keeps the dosePreset when the same drug is selected again', () => {
     expect(changeDrug(createShortcut('Fentanyl'), fentanyl, fentanyl).dosePreset).toBe(DOSE_PRESET);
+  });
+});
+
+describe('getShortcutLabel', () => {
+  const longName = 'Prothrombin complex concentrate';
+  const truncatedName = 'Prothrombin complex con…';
+
+  test('truncates a drug name to the label limit', () => {
+    expect(getShortcutLabel('Ketamine', 'Ketamine', longName)).toBe(truncatedName);
+  });
+
+  test('replaces the truncated name of the previous drug', () => {
+    expect(getShortcutLabel(truncatedName, longName, 'Ketamine')).toBe('Ketamine');
   });
 });

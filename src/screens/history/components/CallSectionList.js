@@ -1,4 +1,4 @@
-import { memo, useCallback, useMemo, useRef } from 'react';
+import { memo, useCallback, useEffect, useMemo, useRef } from 'react';
 import { SectionList, StyleSheet, View } from 'react-native';
 
 import { Divider, SectionLabel } from '../../../components';
@@ -12,11 +12,16 @@ import DeletableCallRow from './DeletableCallRow';
 const INITIAL_ROW_COUNT = 12;
 const MOUNTED_VIEWPORT_COUNT = 5;
 
-/** A virtualized list of `entries`, with one card a month. */
-export default memo(function CallSectionList({ entries }) {
+/** A virtualized list of `entries`, with one card a month. A new `query` scrolls to the top. */
+export default memo(function CallSectionList({ entries, query }) {
   const styles = useStyleSheet(createStyles);
   const sections = useMemo(() => groupEntries(entries), [entries]);
+  const listRef = useRef(null);
   const lastSwipedRowRef = useRef(null);
+
+  useEffect(() => {
+    listRef.current.getScrollResponder().scrollTo({ y: 0, animated: false });
+  }, [query]);
 
   const closeOtherRow = useCallback((swipeableRef) => {
     const previousRef = lastSwipedRowRef.current;
@@ -43,6 +48,7 @@ export default memo(function CallSectionList({ entries }) {
 
   return (
     <SectionList
+      ref={listRef}
       sections={sections}
       renderSectionHeader={renderHeader}
       renderItem={renderCell}

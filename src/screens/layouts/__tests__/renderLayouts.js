@@ -1,7 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { configureReanimatedLogger, ReanimatedLogLevel } from 'react-native-reanimated';
 
 import { renderApp } from '../../../../dev/testing/renderApp';
 import { CONFIG_KEY } from '../../../storage/keys';
+
+// Views have no native tag in Jest, so the grid's auto-scroll would warn on every mount.
+configureReanimatedLogger({ level: ReanimatedLogLevel.error });
 
 export const getButton = (name) => screen.getByRole('button', { name });
 

@@ -9,7 +9,7 @@ import DrugPicker from '../../medications/components/DrugPicker';
 import useButtonForm from '../hooks/useButtonForm';
 import ButtonOptions from './ButtonOptions';
 
-/** Edits `button`, or without one adds a button to `layout`. Nothing is stored before Save. */
+/** Edits `button`, or without one adds a button to `layout`. */
 export default function ButtonEditorSheet({ layout, button }) {
   const { common, layouts } = MESSAGES;
   const form = useButtonForm(layout, button);
