@@ -5,6 +5,5 @@ module.exports = {
   bundleIdentifier: '.watchkitapp',
   deploymentTarget: '10.0',
   icon: '../../assets/icons/icon.png',
-  frameworks: ['SwiftUI', 'UserNotifications', 'WatchConnectivity'],
   entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
 };
