@@ -6,6 +6,7 @@ import {
   formatRate,
   formatRateChange,
 } from '../domain/medications/format';
+import eventEntry from './eventEntry';
 import { formatCount, joinDetails } from './grammar';
 
 const AMOUNT_NOT_ENTERED = 'Amount not entered';
@@ -48,6 +49,8 @@ export default {
   amountNotEntered: AMOUNT_NOT_ENTERED,
   alreadyRunning: ALREADY_RUNNING,
   epinephrine: 'Epinephrine',
+  getPriorToCareLabel: (kind) =>
+    kind === 'infusionStart' ? ALREADY_RUNNING : eventEntry.priorToCare,
   drugCount: (count) => formatCount(count, 'medication'),
 
   describeEvent(event, previousRateEvent) {
@@ -84,7 +87,7 @@ export default {
     formatRepeatedTotal: (doseCount, total, isComplete) =>
       joinDetails(`×${doseCount}`, isComplete ? `${total} total` : total),
     formatLastRate: (rate) => `Was ${rate}`,
-    formatPriorTotal: (total) => `Before our care: ${total}`,
+    formatPriorTotal: (total) => `${eventEntry.priorToCare}: ${total}`,
   },
 
   sheet: {

@@ -1,3 +1,4 @@
+import { getShortcutLabel } from '../layouts/buttonForm';
 import { LIMITS } from '../limits';
 import { accept, reject } from '../result';
 import { foldText, normalizeText, parseRequiredText } from '../text';
@@ -20,6 +21,7 @@ export function addDrugs(config, newDrugs) {
   return accept({ ...config, drugs });
 }
 
+/** A shortcut whose label names the drug is renamed with it, so that it shows what it logs. */
 export function updateDrug(config, drugId, changes) {
   const drug = config.drugs.find(({ id }) => id === drugId);
   if (!drug) return reject('drugNotFound');
@@ -27,10 +29,15 @@ export function updateDrug(config, drugId, changes) {
   const otherDrugs = config.drugs.filter(({ id }) => id !== drugId);
   const result = parseDrug({ ...drug, ...changes }, otherDrugs);
   if (result.error) return result;
-  return accept({
-    ...config,
-    drugs: config.drugs.map((item) => (item === drug ? result.value : item)),
-  });
+
+  const { name } = result.value;
+  const drugs = config.drugs.map((item) => (item === drug ? result.value : item));
+  const buttons = config.buttons.map((button) =>
+    button.drugId === drugId && name !== drug.name
+      ? { ...button, label: getShortcutLabel(button.label, drug.name, name) }
+      : button,
+  );
+  return accept({ ...config, drugs, buttons });
 }
 
 /** Removes the drug and every reference to it in config. Logged events are not affected. */

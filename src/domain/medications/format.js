@@ -1,4 +1,4 @@
-import Big from 'big.js';
+import { Big } from 'big.js';
 
 /** Formats quantity by the ISMP rules: a leading zero, no trailing zero, grouped thousands. */
 export function formatQuantity(quantity) {

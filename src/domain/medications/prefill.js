@@ -26,3 +26,18 @@ export function findPrefillSources(record, drugId, isArrest) {
   const rateEvent = drugEvents.findLast((event) => isRateKind(event.kind));
   return { doseEvent: doseEvent ?? null, rateEvent: rateEvent ?? null };
 }
+
+/**
+ * Returns the newest sources of drugId in `records`, which are ordered newest first. Their route is
+ * null, because it depends on the patient's access.
+ */
+export function findEarlierCallSources(records, drugId, isArrest) {
+  const sources = records.map((record) => findPrefillSources(record, drugId, isArrest));
+
+  function findNewestSource(sourceName) {
+    const event = sources.find((source) => source[sourceName])?.[sourceName];
+    return event ? { ...event, route: null } : null;
+  }
+
+  return { doseEvent: findNewestSource('doseEvent'), rateEvent: findNewestSource('rateEvent') };
+}

@@ -1,4 +1,4 @@
-import Big from 'big.js';
+import { Big } from 'big.js';
 
 import { getTimeline } from '../events';
 import { memoizeByReference } from '../memoize';

@@ -57,6 +57,17 @@ describe('updateDrug', () => {
     );
   });
 
+  test.each([
+    ['a rename', { name: 'Morphine' }, /^Morphine/],
+    ['a unit change', { defaultUnit: 'mg' }, /^Fentanyl push$/],
+  ])('keeps a shortcut label in step with the name after %s', (_, changes, expectedLabel) => {
+    const buttons = [{ drugId: FENTANYL.id, label: 'Fentanyl push' }];
+
+    const result = updateDrug({ ...config, buttons }, FENTANYL.id, changes);
+
+    expect(result.value.buttons[0].label).toMatch(expectedLabel);
+  });
+
   test('rejects the name of another drug', () => {
     expect(updateDrug(config, FENTANYL.id, { name: 'EPINEPHRINE' }).error.code).toBe(
       'drugNameTaken',

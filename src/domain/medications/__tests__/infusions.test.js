@@ -5,6 +5,7 @@ import {
   getInfusionCourses,
   getPreviousRateEvent,
   getRunningInfusions,
+  getStoppedInfusions,
 } from '../infusions';
 import {
   createDose,
@@ -61,6 +62,18 @@ test('a restart is a separate course', () => {
     { firstRateEvent: start, lastRateEvent: titration, stopEvent: stop },
     { firstRateEvent: restart, lastRateEvent: restart, stopEvent: null },
   ]);
+});
+
+test('a restarted drug is not listed as stopped', () => {
+  const events = [
+    start,
+    stop,
+    createStart(40, NOREPINEPHRINE, 2),
+    createStart(41, PROPOFOL, 20),
+    createStop(42, PROPOFOL),
+  ];
+
+  expect(getStoppedInfusions(events)).toMatchObject([{ drugName: 'Propofol' }]);
 });
 
 test('the highest rate is reported for each unit', () => {

@@ -6,6 +6,7 @@ import { MAX_FONT_SCALE, TARGET_SIZE } from '../../../constants';
 import { STANDARD_CHOICES } from '../../../domain/medications/units';
 import useFrame from '../../../hooks/useFrame';
 import { MESSAGES } from '../../../i18n';
+import useTapLockout from '../hooks/useTapLockout';
 
 const CHARACTER_WIDTH = 8.6;
 const OPTION_INSETS = 11;
@@ -27,6 +28,7 @@ export default function ChoiceRow({
   const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE.fixedSlot);
   // The initial value stays in the row after another is selected, so that no option moves.
   const [initialValue] = useState(value);
+  const { startLockout, isLockedOut } = useTapLockout();
 
   const initialChoices = getVisibleChoices(choiceField, initialValue, contentWidth, fontScale);
   const choices =
@@ -34,12 +36,21 @@ export default function ChoiceRow({
       ? initialChoices
       : getVisibleChoices(choiceField, value, contentWidth, fontScale);
 
+  function selectChoice(choice) {
+    if (choice !== value) {
+      startLockout();
+      onChange(choice);
+    } else if (isOptional && !isLockedOut()) {
+      onChange(null);
+    }
+  }
+
   return (
     <OptionGroup
       label={messages.fields[choiceField]}
       options={choices.map((choice) => ({ value: choice, label: choice }))}
       value={value}
-      onChange={(choice) => onChange(isOptional && choice === value ? null : choice)}
+      onChange={selectChoice}
     >
       <OptionButton
         role="button"

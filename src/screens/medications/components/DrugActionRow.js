@@ -1,17 +1,32 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText, Button, Touchable } from '../../../components';
+import { getLabelFontSize } from '../../../components/tileMetrics';
 import { SPACING, TARGET_SIZE } from '../../../constants';
+import useFrame from '../../../hooks/useFrame';
+
+const ACTION_WIDTH = 120;
 
 /**
  * A Meds tab row: drugName over `children`, which `onPress` makes one control, and a button whose
  * props are `action`.
  */
 export default function DrugActionRow({ drugName, action, onPress, children }) {
+  const { fontScale } = useWindowDimensions();
+  const width = useFrame().contentWidth - ACTION_WIDTH - SPACING.small;
+  const nameMetrics = { width, padding: SPACING.page, maxFontSize: 17 };
+  const fontSize = getLabelFontSize(drugName, nameMetrics, fontScale);
+
   return (
     <View style={styles.row}>
       <Touchable onPress={onPress} style={styles.summary}>
-        <AppText variant="action">{drugName}</AppText>
+        <AppText
+          variant="action"
+          allowFontScaling={false}
+          style={{ fontSize, lineHeight: fontSize * 1.25 }}
+        >
+          {drugName}
+        </AppText>
         {children}
       </Touchable>
       <Button
@@ -35,9 +50,8 @@ const styles = StyleSheet.create({
   },
   summary: { flex: 1, justifyContent: 'center', minHeight: TARGET_SIZE.large },
   action: {
-    minWidth: 112,
-    maxWidth: '48%',
+    width: ACTION_WIDTH,
     minHeight: TARGET_SIZE.large,
-    paddingHorizontal: SPACING.small,
+    paddingHorizontal: SPACING.tiny,
   },
 });

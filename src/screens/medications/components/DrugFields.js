@@ -39,6 +39,7 @@ export default function DrugFields({ form }) {
         error={form.error}
         maxLength={LIMITS.drugNameLength}
         autoFocus={form.fields.name === ''}
+        hasReminder
       />
       <View style={styles.field}>
         <SectionLabel label={messages.defaultUnit} />

@@ -18,7 +18,7 @@ export default function DrugTileSection({
   onSelect,
 }) {
   const styles = useStyleSheet(createStyles);
-  const metrics = getTileMetrics(useFrame().contentWidth, 2);
+  const metrics = { ...getTileMetrics(useFrame().contentWidth, 2), maxFontSize: 16 };
   const { fontScale } = useWindowDimensions();
   if (drugs.length === 0) return null;
 

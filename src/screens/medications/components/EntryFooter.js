@@ -5,6 +5,7 @@ import { RADIUS, SPACING, TARGET_SIZE } from '../../../constants';
 import { parseEntry } from '../../../domain/medications/entry';
 import { MESSAGES } from '../../../i18n';
 import { joinDetails } from '../../../i18n/grammar';
+import { isLongName } from '../drugDisplay';
 
 /** The save button, which spells out the entry, and Delete for a stored event. */
 export default function EntryFooter({ form, medication, onSave }) {
@@ -18,11 +19,10 @@ export default function EntryFooter({ form, medication, onSave }) {
     values: parseEntry(entry).value,
     previousRateEvent: course?.lastRateEvent,
   });
-  const priorToCareLabel =
-    entry.kind === 'infusionStart' ? messages.alreadyRunning : MESSAGES.eventEntry.priorToCare;
+
   const detail = joinDetails(
     (mode === 'add' || form.time.isDirty) && messages.sheet.formatAtTime(form.time.text),
-    form.isPriorToCare && priorToCareLabel,
+    form.isPriorToCare && messages.getPriorToCareLabel(entry.kind),
   );
 
   return (
@@ -35,13 +35,26 @@ export default function EntryFooter({ form, medication, onSave }) {
           style={styles.deleteButton}
         />
       )}
-      <Button label={label} detail={detail} onPress={onSave} style={styles.saveButton} />
+      <Button
+        label={preventQuantityWrap(label)}
+        detail={detail}
+        aria-label={joinDetails(label, detail)}
+        onPress={onSave}
+        style={[styles.saveButton, isLongName(drug.name) && styles.threeLineButton]}
+      />
     </View>
   );
+}
+
+/** Keeps each number on the line of its unit, and a rate change on one line. */
+function preventQuantityWrap(label) {
+  return label.replace(/([\d→]) /g, '$1\u00a0');
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: SPACING.small },
   deleteButton: { width: TARGET_SIZE.large, height: 'auto', borderRadius: RADIUS.button },
   saveButton: { flex: 1 },
+  // Reserved from the start, so that the keypad does not move when the label grows.
+  threeLineButton: { minHeight: 74 },
 });

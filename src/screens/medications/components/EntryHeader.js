@@ -7,9 +7,12 @@ import { formatClockTime } from '../../../domain/time';
 import useFrame from '../../../hooks/useFrame';
 import useStyleSheet from '../../../hooks/useStyleSheet';
 import { MESSAGES } from '../../../i18n';
+import { isLongName } from '../drugDisplay';
 
 const ICON_SIZE = 18;
-const LONG_NAME_LENGTH = 22;
+const TIME_WIDTH_24H = 82;
+const TIME_WIDTH_12H = 106;
+const MIN_WIDTH_BESIDE_TIME = 275;
 
 /** The drug control and the time control. The latter is tinted when its pane holds any input. */
 export default function EntryHeader({ form, drugName, onDrugPress, onTimePress }) {
@@ -17,10 +20,12 @@ export default function EntryHeader({ form, drugName, onDrugPress, onTimePress }
   const styles = useStyleSheet(createStyles);
   const { contentWidth } = useFrame();
   const time = formatClockTime(form.time.timeMs, form.timeFormat);
-  const hasNote = form.note.trim() !== '';
-  const hasDetails = hasNote || form.isPriorToCare || form.timeShiftMs !== 0;
+  const hasDetails = form.note.trim() !== '' || form.isPriorToCare || form.timeShiftMs !== 0;
   const timeColor = hasDetails ? 'amber' : 'onSurface';
-  const timeWidth = form.timeFormat.use24h ? 104 : 126;
+  const timeTextWidth = form.timeFormat.use24h ? TIME_WIDTH_24H : TIME_WIDTH_12H;
+  // On a narrow screen the icon yields its width to the drug name.
+  const hasTimeIcon = contentWidth - timeTextWidth >= MIN_WIDTH_BESIDE_TIME;
+  const timeWidth = timeTextWidth + (hasTimeIcon ? ICON_SIZE + SPACING.tiny : 0);
   const drugWidth = contentWidth - timeWidth - TARGET_SIZE.regular - 2 * SPACING.small;
 
   return (
@@ -45,11 +50,7 @@ export default function EntryHeader({ form, drugName, onDrugPress, onTimePress }
         onPress={onTimePress}
         style={[styles.control, { width: timeWidth }, hasDetails && styles.tinted]}
       >
-        <Icon
-          name={hasNote ? 'document-text-outline' : 'time-outline'}
-          size={ICON_SIZE}
-          color={timeColor}
-        />
+        {hasTimeIcon && <Icon name="time-outline" size={ICON_SIZE} color={timeColor} />}
         <AppText variant="control" color={timeColor} allowFontScaling={false}>
           {time}
         </AppText>
@@ -59,8 +60,8 @@ export default function EntryHeader({ form, drugName, onDrugPress, onTimePress }
 }
 
 function getNameStyle(drugName, controlWidth) {
-  const maxFontSize = drugName.length > LONG_NAME_LENGTH ? 13 : 18;
-  const metrics = { width: controlWidth - ICON_SIZE, padding: SPACING.medium, maxFontSize };
+  const maxFontSize = isLongName(drugName) ? 14 : 18;
+  const metrics = { width: controlWidth - ICON_SIZE, padding: SPACING.small, maxFontSize };
   const fontSize = getLabelFontSize(drugName, metrics, 1);
   return { fontSize, lineHeight: fontSize + 3 };
 }
@@ -77,7 +78,7 @@ const createStyles = (palette) =>
       borderWidth: BORDER_WIDTH,
       borderColor: palette.outline,
     },
-    drug: { flex: 1, paddingLeft: SPACING.medium, paddingRight: SPACING.small },
+    drug: { flex: 1, gap: 0, paddingLeft: 10, paddingRight: 6 },
     name: { flex: 1 },
     tinted: getTintStyle(palette, 'amber'),
   });

@@ -10,7 +10,10 @@ import { getEntryCaption } from '../entryCaption';
 import useEditorMetrics from '../hooks/useEditorMetrics';
 import QuantityEditor from './QuantityEditor';
 
-/** The kind and quantity of an entry. Every kind has the same height, so no control moves. */
+/**
+ * The kind and quantity of an entry; `onChange` receives the changed properties. Every kind has the
+ * same height, so no control moves.
+ */
 export default function EntryPane({ form, medication, error, onChange, onOpenChoices }) {
   const messages = MESSAGES.medications;
   const metrics = useEditorMetrics();
@@ -32,7 +35,7 @@ export default function EntryPane({ form, medication, error, onChange, onOpenCho
         label={messages.sheet.kind}
         options={kindOptions}
         value={entry.kind}
-        onChange={(kind) => onChange({ ...entry, kind })}
+        onChange={(kind) => onChange({ kind })}
       />
       {fieldName ? (
         <QuantityEditor
@@ -47,7 +50,7 @@ export default function EntryPane({ form, medication, error, onChange, onOpenCho
               : null
           }
           hasRoute={acceptsRoute(entry.kind)}
-          onChange={(field) => onChange({ ...entry, [fieldName]: field })}
+          onChange={(field) => onChange({ [fieldName]: field })}
           onOpenChoices={onOpenChoices}
         />
       ) : (

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '../../../components';
+import { AppText, Button } from '../../../components';
 import { SPACING } from '../../../constants';
 import { MESSAGES } from '../../../i18n';
 import useDrugForm from '../hooks/useDrugForm';
@@ -17,6 +17,9 @@ export default function NewDrugForm({ initialName, onAdded, onCancel }) {
 
   return (
     <View style={styles.form}>
+      <AppText variant="rowTitle" role="heading">
+        {MESSAGES.medications.editor.newTitle}
+      </AppText>
       <DrugFields form={form} />
       {form.openChoiceField ? (
         <Button

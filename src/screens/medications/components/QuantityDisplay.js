@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { AppText, AppTextInput } from '../../../components';
-import { RADIUS, SPACING } from '../../../constants';
+import { RADIUS, SPACING, TARGET_SIZE } from '../../../constants';
 import useAnnouncement from '../../../hooks/useAnnouncement';
 import usePalette from '../../../hooks/usePalette';
 import useEditorMetrics from '../hooks/useEditorMetrics';
@@ -92,7 +92,8 @@ function getToneName(error, isWarning) {
 
 /** Shrinks the number until it fits beside its unit, so that no digit is clipped. */
 function getTextSizes({ text, unit }, innerWidth, maxFontSize) {
-  const numberWidthEm = Math.max(text.length, 1) * DIGIT_WIDTH_EM;
+  const separatorCount = text.match(/[.,]/g)?.length ?? 0;
+  const numberWidthEm = Math.max(text.length - separatorCount / 2, 1) * DIGIT_WIDTH_EM;
   const unitWidthEm = (unit?.length ?? 0) * UNIT_CHARACTER_WIDTH_EM;
   const lineWidth = innerWidth - 2 * SPACING.tiny;
   const fittingSize = Math.min(
@@ -124,6 +125,7 @@ const styles = StyleSheet.create({
     columnGap: SPACING.tiny,
   },
   input: {
+    minWidth: TARGET_SIZE.regular,
     padding: 0,
     fontWeight: '700',
     fontVariant: ['tabular-nums'],

@@ -7,12 +7,10 @@ import {
   applyArrestState,
   createPrefilledEntry,
   createStoredEntry,
-  getDefaultKind,
 } from '../../../domain/medications/entry';
 import { findInfusionAt } from '../../../domain/medications/infusions';
-import { findPrefillSources } from '../../../domain/medications/prefill';
 import { useStores } from '../../../hooks/useStores';
-import useEarlierCallSources from './useEarlierCallSources';
+import usePrefill from './usePrefill';
 
 /**
  * Holds the drug and the entry of a medication sheet. `form` comes from useEventForm. `entry` is
@@ -36,28 +34,15 @@ export default function useMedicationEntry(form, { drugId, kind, button }) {
   const isLive = mode === 'log' && form.timeShiftMs === 0;
   const timeMs = isLive ? Infinity : form.time.timeMs;
   const isArrest = isLive ? isArrestOngoing(record.cprSession) : isDuringArrest(record, timeMs);
-  const earlierSources = useEarlierCallSources(
-    record.call,
-    drug && !event ? drug.id : null,
-    isArrest,
-  );
   const course = useMemo(() => {
     const otherEvents = record.events.filter(({ id }) => id !== event?.id);
     return drug && findInfusionAt(otherEvents, drug.id, timeMs);
   }, [record, event, drug, timeMs]);
+  const prefill = usePrefill(record, drug && !event ? drug.id : null, { isArrest, course, button });
 
-  function createInitialEntry() {
-    const { doseEvent, rateEvent } = findPrefillSources(record, drug.id, isArrest);
-    const preset = getPresetSource(button, drug);
-    const kindSources =
-      doseEvent || rateEvent ? { doseEvent, rateEvent } : preferDose(earlierSources);
-    const defaultKind = getDefaultKind({ ...kindSources, isArrest, isRunning: Boolean(course) });
-    const requestedKind = !drugId || drugId === drug.id ? kind : null;
-    return createPrefilledEntry(drug, requestedKind ?? preset?.kind ?? defaultKind, {
-      doseEvent: preset ?? doseEvent ?? earlierSources.doseEvent,
-      rateEvent: course?.lastRateEvent ?? rateEvent ?? earlierSources.rateEvent,
-      isArrest,
-    });
+  function createNewEntry() {
+    const isRequestedDrug = !drugId || drugId === drug.id;
+    return createPrefilledEntry(drug, kind && isRequestedDrug ? kind : prefill.kind, prefill);
   }
 
   /** Correcting the drug of a stored event keeps its values; a new entry starts again. */
@@ -67,30 +52,13 @@ export default function useMedicationEntry(form, { drugId, kind, button }) {
     if (!event) setEntry(null);
   }
 
-  const entry = drug && applyArrestState(editedEntry ?? createInitialEntry(), isArrest);
-  return {
-    drug,
-    callDrugs,
-    course,
-    entry,
-    isDirty: editedEntry !== storedEntry,
-    selectDrug,
-    setEntry,
-  };
+  const entry = drug && applyArrestState(editedEntry ?? createNewEntry(), isArrest);
+  const isDirty = editedEntry !== storedEntry;
+  return { drug, callDrugs, course, entry, isDirty, selectDrug, setEntry };
 }
 
 // An edited event keeps the name that it was logged under.
 function getInitialDrug(drugs, drugId, event) {
   if (event) return { ...resolveDrug(drugs, event), name: event.label };
   return drugs.find(({ id }) => id === drugId) ?? null;
-}
-
-function getPresetSource(button, drug) {
-  const hasPreset = button?.drugId === drug.id && button.dosePreset;
-  return hasPreset ? { ...button.dosePreset, kind: 'dose', isPreset: true } : null;
-}
-
-// Another patient's infusion selects "Start infusion" only for a drug with no earlier dose.
-function preferDose({ doseEvent, rateEvent }) {
-  return { doseEvent, rateEvent: doseEvent ? null : rateEvent };
 }

@@ -1,41 +1,34 @@
 import { useEffect, useState } from 'react';
 
-import { findPrefillSources } from '../../../domain/medications/prefill';
 import { useStores } from '../../../hooks/useStores';
 
 // Bounds the storage reads, so that opening the sheet does not slow down as history grows.
 const MAX_CALL_COUNT = 5;
-const NO_SOURCES = { doseEvent: null, rateEvent: null };
 
 /**
- * Returns the prefill sources of drugId in the calls that started before `call`. Both are null
- * while loading and when drugId is null.
+ * Returns the newest readable CallRecords that started before `call` and contain drugId, newest
+ * first. The array is empty while they load and when drugId is null.
  */
-export default function useEarlierCallSources(call, drugId, isArrest) {
+export default function useEarlierRecords(call, drugId) {
   const { history } = useStores();
   const [loaded, setLoaded] = useState(null);
 
   useEffect(() => {
-    let isCurrent = true;
     const { entries, readRecord } = history.getState();
     const callIds = getEarlierCallIds(entries, call, drugId);
     if (callIds.length === 0) return undefined;
 
+    let isCurrent = true;
     Promise.all(callIds.map((callId) => readRecord(callId))).then((results) => {
-      if (isCurrent)
-        setLoaded({ drugId, records: results.flatMap((result) => result.value ?? []) });
+      const records = results.flatMap((result) => result.value ?? []);
+      if (isCurrent) setLoaded({ drugId, records });
     });
     return () => {
       isCurrent = false;
     };
   }, [history, call, drugId]);
 
-  if (loaded?.drugId !== drugId) return NO_SOURCES;
-  const sources = loaded.records.map((record) => findPrefillSources(record, drugId, isArrest));
-  return {
-    doseEvent: sources.find(({ doseEvent }) => doseEvent)?.doseEvent ?? null,
-    rateEvent: sources.find(({ rateEvent }) => rateEvent)?.rateEvent ?? null,
-  };
+  return loaded?.drugId === drugId ? loaded.records : [];
 }
 
 function getEarlierCallIds(entries, call, drugId) {

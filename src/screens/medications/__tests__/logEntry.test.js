@@ -1,0 +1,179 @@
+import { screen } from '@testing-library/react-native';
+
+import { renderCall, seedDose, seedStart, seedTitration } from './helpers';
+
+async function openFentanylSheet(options) {
+  const app = await renderCall(options);
+  await app.openDrug('Fentanyl');
+  return app;
+}
+
+describe('a rejected amount', () => {
+  async function submitAmbiguousAmount() {
+    const app = await openFentanylSheet();
+    await app.pressControl('IV', 'radio');
+    await app.pasteText('Amount', '2,500');
+    await app.pressControl('Log Fentanyl');
+    return app;
+  }
+
+  test('shows its cause', async () => {
+    await submitAmbiguousAmount();
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/could mean 2500 or 2\.5/);
+  });
+
+  test('stores nothing', async () => {
+    const app = await submitAmbiguousAmount();
+
+    expect(await app.readStoredEvents()).toEqual([]);
+  });
+
+  test('keeps the contents of the sheet', async () => {
+    await submitAmbiguousAmount();
+
+    expect(screen.getByLabelText('Amount')).toHaveDisplayValue('2,500');
+    expect(screen.getByRole('radio', { name: 'IV' })).toBeChecked();
+  });
+
+  test('keeps the time of the tap that opened the sheet', async () => {
+    const app = await submitAmbiguousAmount();
+    await app.advanceTime(20_000);
+
+    await app.pasteText('Amount', '25');
+    await app.pressAndWait('Log Fentanyl 25 mcg IV');
+
+    const [event] = await app.readStoredEvents();
+    expect(event.occurredAt).toMatch('T14:03:00');
+  });
+});
+
+test('a rate of 0 is rejected with a reference to Stop', async () => {
+  const app = await renderCall({ seeds: [seedStart('Norepinephrine', 4)] });
+  await app.pressControl('Titrate Norepinephrine');
+
+  await app.pressKeys('0');
+  await app.pressControl('Log Norepinephrine');
+
+  expect(screen.getByRole('alert')).toHaveTextContent(/use Stop/);
+});
+
+test('a step that would reach 0 is disabled', async () => {
+  const app = await renderCall({
+    seeds: [seedStart('Norepinephrine', 8), seedTitration('Norepinephrine', 4)],
+  });
+
+  await app.pressControl('Titrate Norepinephrine');
+
+  expect(screen.getByRole('button', { name: '−4' })).toBeDisabled();
+});
+
+test('Start infusion is unavailable for a running drug', async () => {
+  await openFentanylSheet({ seeds: [seedStart('Fentanyl', 50, 'mcg/hr')] });
+
+  expect(screen.getByRole('radio', { name: 'Start infusion' })).toBeDisabled();
+});
+
+test('a bolus leaves the running rate unchanged', async () => {
+  const app = await openFentanylSheet({ seeds: [seedStart('Fentanyl', 50, 'mcg/hr')] });
+
+  await app.pressControl('Bolus', 'radio');
+  await app.pressKeys('25');
+  await app.pressAndWait('Log Fentanyl bolus 25 mcg');
+
+  expect(screen.getByLabelText('Fentanyl 50 mcg/hr')).toBeVisible();
+});
+
+test('the sheet stops an infusion', async () => {
+  const app = await openFentanylSheet({ seeds: [seedStart('Fentanyl', 50, 'mcg/hr')] });
+
+  await app.pressControl('Stop', 'radio');
+  await app.pressAndWait('Log Fentanyl stopped');
+
+  expect((await app.readStoredEvents()).at(-1)).toMatchObject({ kind: 'infusionStop', rate: null });
+});
+
+test('the number input suppresses the system keyboard', async () => {
+  await openFentanylSheet();
+
+  expect(screen.getByLabelText('Amount')).toHaveProp('showSoftInputOnFocus', false);
+});
+
+test('a custom unit is stored in its ISMP spelling', async () => {
+  const app = await openFentanylSheet();
+  await app.pressKeys('2');
+
+  await app.pressControl('More… units');
+  await app.pasteText('Other unit', 'cc');
+  await app.pressAndWait('Use mL');
+  await app.pressAndWait('Log Fentanyl 2 mL');
+
+  expect(await app.readStoredEvents()).toMatchObject([{ amount: 2, unit: 'mL' }]);
+});
+
+test('a route from the full list appears selected in the row', async () => {
+  const app = await openFentanylSheet();
+
+  await app.pressControl('More… routes');
+  await app.pressControl('Nebulized', 'radio');
+
+  expect(screen.getByLabelText('Amount')).toBeVisible();
+  expect(screen.getByRole('radio', { name: 'Nebulized' })).toBeChecked();
+});
+
+test('pressing the selected route clears it', async () => {
+  const app = await openFentanylSheet({
+    seeds: [seedDose('Fentanyl', 50, 'mcg', { route: 'IV' })],
+  });
+
+  await app.pressControl('IV', 'radio');
+
+  expect(screen.getByRole('button', { name: 'Log Fentanyl 50 mcg' })).toBeVisible();
+});
+
+test('a double tap on a route leaves it selected', async () => {
+  const app = await openFentanylSheet();
+
+  await app.pressControl('IV', 'radio');
+  await app.pressControl('IV', 'radio');
+
+  expect(screen.getByRole('radio', { name: 'IV' })).toBeChecked();
+});
+
+test('changing the drug discards the number typed for the previous one', async () => {
+  const app = await openFentanylSheet();
+  await app.pressKeys('50');
+
+  await app.pressControl('Fentanyl, change medication');
+  await app.pressControl(/^Ketamine/);
+
+  expect(screen.getByLabelText('Amount')).toHaveDisplayValue('');
+});
+
+test('time, note and isPriorToCare are stored with the dose', async () => {
+  const app = await openFentanylSheet();
+  await app.pressKeys('50');
+
+  await app.pressControl(/time and note$/);
+  await app.pressControl('−10 s');
+  await app.pasteText('Note', 'By the sending nurse');
+  await app.pressControl('Before our care', 'switch');
+  await app.pressAndWait('Log Fentanyl 50 mcg · At 14:02:50 · Before our care');
+
+  expect(await app.readStoredEvents()).toMatchObject([
+    {
+      occurredAt: expect.stringContaining('T14:02:50'),
+      note: 'By the sending nurse',
+      isPriorToCare: true,
+    },
+  ]);
+});
+
+test('isPriorToCare reads "Already running" on an infusion start', async () => {
+  const app = await openFentanylSheet();
+  await app.pressControl('Start infusion', 'radio');
+
+  await app.pressControl(/time and note$/);
+
+  expect(screen.getByRole('switch', { name: 'Already running' })).toBeVisible();
+});

@@ -1,0 +1,33 @@
+import { createMedicationDraft, createRepeatDraft } from '../../../domain/medications/drafts';
+import useLogEvent from '../../../hooks/useLogEvent';
+import useOverlays from '../../../hooks/useOverlays';
+import MedicationSheet from '../MedicationSheet';
+import useTapLockout from './useTapLockout';
+
+/** Returns the handlers of the Meds tab of the active call, whose id is callId. */
+export default function useMedsTabActions(callId) {
+  const { openSheet } = useOverlays();
+  const logEvent = useLogEvent();
+  // A stop removes its card, which moves another drug's Stop or Repeat under the finger.
+  const { startLockout, isLockedOut } = useTapLockout();
+
+  return {
+    openEntry(tapTimeMs, drugId, kind) {
+      openSheet(MedicationSheet, { target: { mode: 'log', callId, tapTimeMs }, drugId, kind });
+    },
+
+    editDose(event) {
+      openSheet(MedicationSheet, { target: { mode: 'edit', callId, event } });
+    },
+
+    stopInfusion(tapTimeMs, drug) {
+      if (isLockedOut()) return;
+      startLockout();
+      logEvent(createMedicationDraft(drug, { kind: 'infusionStop' }), tapTimeMs);
+    },
+
+    repeatDose(tapTimeMs, drug, dose) {
+      if (!isLockedOut()) logEvent(createRepeatDraft(drug, dose), tapTimeMs);
+    },
+  };
+}
