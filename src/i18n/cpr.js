@@ -63,6 +63,7 @@ export default {
   epinephrine: 'Epinephrine',
   repeat: 'Repeat',
   nothingToRepeat: 'No dose yet',
+  duringCprOnly: 'During CPR only',
   joulesMissing: 'No joules entered',
   formatLastValue: (value) => `Last ${value}`,
   formatDoseCount: (count) => `×${count}`,

@@ -73,7 +73,11 @@ export default function CprEventSheet({
       {!event && (
         <ChoiceField
           label={TEXT.action}
-          options={actions.map((value) => ({ value, label: MESSAGES.cpr.actions[value] }))}
+          options={actions.map((value) => ({
+            value,
+            label: MESSAGES.cpr.actions[value],
+            style: styles.action,
+          }))}
           value={action}
           onChange={(value) => changeFields({ action: value })}
           error={action === null && fieldError}
@@ -152,4 +156,5 @@ function JoulesField({ text, onChangeText, error }) {
 
 const styles = StyleSheet.create({
   field: { gap: 6 },
+  action: { flexBasis: '30%' },
 });

@@ -12,12 +12,15 @@ import usePanelMetrics from './hooks/usePanelMetrics';
 export default function CprPanel() {
   const record = useCallStore(selectActiveRecord);
   const epinephrineDrugId = useConfigStore((state) => state.settings.epinephrineDrugId);
-  const { gap } = usePanelMetrics();
+  const { gap, minPanelHeight } = usePanelMetrics();
   if (!record) return null;
 
   const overview = getCprOverview(record, epinephrineDrugId);
   return (
-    <ScrollView alwaysBounceVertical={false} contentContainerStyle={[styles.content, { gap }]}>
+    <ScrollView
+      alwaysBounceVertical={false}
+      contentContainerStyle={[styles.content, { gap, minHeight: minPanelHeight }]}
+    >
       <TimerCard session={record.cprSession} overview={overview} />
       <PromptRow record={record} />
       <CprControls record={record} overview={overview} />
@@ -26,5 +29,5 @@ export default function CprPanel() {
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1 },
+  content: { height: '100%' },
 });

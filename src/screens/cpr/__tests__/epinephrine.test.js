@@ -72,6 +72,14 @@ test('a push dose cannot be repeated during the arrest', async () => {
   expect(screen.getByRole('button', { name: /^Repeat/ })).toBeDisabled();
 });
 
+test('a push dose is not offered for repeat after ROSC', async () => {
+  const { pressControl } = await renderAfterPushDose();
+
+  await pressControl('ROSC');
+
+  expect(screen.getByRole('button', { name: 'Repeat During CPR only' })).toBeDisabled();
+});
+
 test('a push dose does not start the time since epinephrine', async () => {
   await renderAfterPushDose();
 

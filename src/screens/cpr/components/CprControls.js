@@ -19,7 +19,7 @@ export default function CprControls({ record, overview }) {
   const { openSheet, showDialog } = useOverlays();
   const logAction = useLogCprAction();
   const acceptPrimaryTap = useTapGuard();
-  const rowStyle = [styles.row, { minHeight: usePanelMetrics().minButtonHeight }];
+  const rowStyle = [styles.row, { height: usePanelMetrics().minButtonHeight }];
   const primaryAction = getPrimaryAction(state);
 
   function getButtonProps(action) {
@@ -79,5 +79,5 @@ function describeLastShock({ joules }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexGrow: 1, flexDirection: 'row', gap: SPACING.small, maxHeight: 120 },
+  row: { flexGrow: 1, flexDirection: 'row', gap: SPACING.small },
 });

@@ -1,3 +1,4 @@
+import { isArrestOngoing } from '../../../domain/cpr/session';
 import { createRepeatDraft } from '../../../domain/medications/drafts';
 import { findEpinephrineDrug } from '../../../domain/medications/drugs';
 import { formatDose } from '../../../domain/medications/format';
@@ -16,7 +17,10 @@ export default function EpinephrineButtons({ record, doseCount }) {
   const drug = useConfigStore(({ drugs, settings }) =>
     findEpinephrineDrug(drugs, settings.epinephrineDrugId),
   );
-  const lastDose = drug && findRepeatableDose(record, drug.id);
+  // Outside an arrest the last dose is a push dose, which must not take the arrest dose's button.
+  const isArrest = isArrestOngoing(record.cprSession);
+  const lastDose = isArrest && drug ? findRepeatableDose(record, drug.id) : null;
+  const disabledReason = isArrest ? MESSAGES.cpr.nothingToRepeat : MESSAGES.cpr.duringCprOnly;
 
   function openEpinephrineSheet(tapTimeMs) {
     openSheet(EpinephrineSheet, { target: { mode: 'log', callId: record.call.id, tapTimeMs } });
@@ -33,7 +37,7 @@ export default function EpinephrineButtons({ record, doseCount }) {
       />
       <CprButton
         label={MESSAGES.cpr.repeat}
-        detail={lastDose ? drug.name : MESSAGES.cpr.nothingToRepeat}
+        detail={lastDose ? drug.name : disabledReason}
         detailSuffix={lastDose && formatDose({ amount: lastDose.amount, unit: lastDose.unit })}
         icon="repeat"
         tone="purple"
