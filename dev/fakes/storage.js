@@ -1,5 +1,5 @@
 /** Android stores a larger value but cannot read it back. */
-const MAX_READABLE_BYTES = 2 * 1024 * 1024;
+const MAX_READABLE_BYTES = 2_000_000;
 
 /**
  * Returns an in-memory storage service with the failure modes of AsyncStorage.

@@ -11,6 +11,13 @@ export default {
     title: 'Could not open your data',
     message: 'Callstamp could not read this device’s storage. Nothing has been changed or deleted.',
     advice: RESTART_ADVICE,
+    fallback: {
+      label: 'Try to repair',
+      title: 'Try to repair?',
+      message:
+        'Callstamp will rebuild the part it cannot read. Your calls and your setup are kept.',
+      confirmLabel: 'Repair',
+    },
   },
 
   callReadFailure: {

@@ -40,7 +40,7 @@ const eventSchema = v.variant('type', [
   v.looseObject({
     ...eventFields,
     type: v.literal('medication'),
-    drugId: v.string(),
+    drugId: optionalString,
     kind: v.picklist(['dose', 'bolus', 'infusionStart', 'titrate', 'infusionStop']),
     amount: optionalNumber,
     unit: optionalString,
@@ -86,7 +86,7 @@ export const callRecordSchema = v.looseObject({
   cprSession: v.looseObject({ state: v.string() }),
 });
 
-export const configSchema = v.looseObject({
+const configFieldsSchema = v.looseObject({
   settings: v.looseObject({
     cycleSeconds: v.number(),
     metronomeBpm: v.number(),
@@ -97,17 +97,14 @@ export const configSchema = v.looseObject({
     metronomeOn: v.boolean(),
     epinephrineDrugId: optionalString,
   }),
-  layouts: v.pipe(
-    v.array(
-      v.looseObject({
-        id: v.string(),
-        name: v.string(),
-        columns: count,
-        buttonIds: v.array(v.string()),
-        isActive: v.boolean(),
-      }),
-    ),
-    v.someItem((layout) => layout.isActive),
+  layouts: v.array(
+    v.looseObject({
+      id: v.string(),
+      name: v.string(),
+      columns: count,
+      buttonIds: v.array(v.string()),
+      isActive: v.boolean(),
+    }),
   ),
   buttons: v.array(
     v.looseObject({
@@ -132,6 +129,17 @@ export const configSchema = v.looseObject({
   ),
 });
 
+export const configSchema = v.pipe(configFieldsSchema, v.check(hasValidReferences));
+
+// Home cannot render without an active layout and its buttons.
+function hasValidReferences({ layouts, buttons }) {
+  const buttonIds = new Set(buttons.map((button) => button.id));
+  return (
+    layouts.some((layout) => layout.isActive) &&
+    layouts.every((layout) => layout.buttonIds.every((id) => buttonIds.has(id)))
+  );
+}
+
 export const indexPageSchema = v.array(
   v.looseObject({
     id: v.string(),
@@ -142,7 +150,7 @@ export const indexPageSchema = v.array(
     utcOffsetMinutes: v.number(),
     eventCount: count,
     documentedCount: count,
-    drugIds: v.array(v.string()),
+    drugIds: v.array(optionalString),
     isUnreadable: optionalBoolean,
   }),
 );

@@ -76,13 +76,15 @@ async function rebuildIndex(database) {
   };
 }
 
-/** Returns a view of `database` in which each of skippedKeys reads as an invalid value. */
+/** Returns a view of `database` in which a failed read of a skipped key gives an invalid value. */
 function skipKeys(database, skippedKeys) {
-  return {
-    ...database,
-    readValue: async (key, schema) =>
-      skippedKeys.includes(key)
-        ? { value: null, isInvalid: true }
-        : database.readValue(key, schema),
-  };
+  async function readValue(key, schema) {
+    try {
+      return await database.readValue(key, schema);
+    } catch (error) {
+      if (skippedKeys.includes(key)) return { value: null, isInvalid: true };
+      throw error;
+    }
+  }
+  return { ...database, readValue };
 }

@@ -3,6 +3,14 @@ import { createStore } from 'zustand/vanilla';
 import { createDefaultConfig } from '../domain/config';
 import { runBestEffort } from '../services/runBestEffort';
 import { NewerSchemaError, StorageReadError } from '../storage/errors';
+import { CONFIG_KEY, isCallKey } from '../storage/keys';
+
+/** Selects what launch could not read: 'config', 'call', 'rebuildable', or null for no one key. */
+export function selectUnreadableKind({ unreadableKey }) {
+  if (unreadableKey === null) return null;
+  if (unreadableKey === CONFIG_KEY) return 'config';
+  return isCallKey(unreadableKey) ? 'call' : 'rebuildable';
+}
 
 /** Holds the state of launch and of the write queue, and the actions that span every store. */
 export function createLifecycleStore({ services, repository, writeQueue, config, calls, sync }) {
@@ -46,7 +54,7 @@ export function createLifecycleStore({ services, repository, writeQueue, config,
           unreadableKey: error instanceof StorageReadError ? error.key : null,
           launchFailureCount: get().launchFailureCount + 1,
         });
-        // Any other error is a defect: the user still gets the Retry screen, and the caller the error.
+        // Any other error is a defect. The user gets the Retry screen, and the caller the error.
         if (!(error instanceof NewerSchemaError || error instanceof StorageReadError)) throw error;
       }
     }
@@ -67,7 +75,10 @@ export function createLifecycleStore({ services, repository, writeQueue, config,
         return launchPromise;
       },
 
-      /** Lists an unreadable call as such, or replaces an unreadable config with the default. */
+      /**
+       * If unreadableKey fails again, treats it as damaged: a call is listed as unreadable, the
+       * index is rebuilt, and config or sync state returns to its default.
+       */
       launchWithoutUnreadableKey() {
         skippedKeys.push(get().unreadableKey);
         return get().launch();

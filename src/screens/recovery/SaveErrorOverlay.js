@@ -1,15 +1,31 @@
+import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button, Dialog, ErrorText, Notice } from '../../components';
 import { SPACING, TARGET_SIZE } from '../../constants';
+import { DOUBLE_TAP_INTERVAL_MS } from '../../domain/limits';
 import { useLifecycleStore } from '../../hooks/useStores';
 import { MESSAGES } from '../../i18n';
+import CprCountdown from '../cpr/CprCountdown';
 
 /** Blocks the app from a failed write until a retry succeeds. */
 export default function SaveErrorOverlay() {
   const failureCount = useLifecycleStore((state) => state.saveFailureCount);
   const retrySave = useLifecycleStore((state) => state.retrySave);
-  if (failureCount === 0) return null;
+  const [isTapGuarded, setIsTapGuarded] = useState(false);
+  const hasFailed = failureCount > 0;
+  if (hasFailed && !isTapGuarded) setIsTapGuarded(true);
+
+  useEffect(() => {
+    if (hasFailed || !isTapGuarded) return undefined;
+    const timer = setTimeout(() => setIsTapGuarded(false), DOUBLE_TAP_INTERVAL_MS);
+    return () => clearTimeout(timer);
+  }, [hasFailed, isTapGuarded]);
+
+  // Retry covers event buttons, so the second touch of a double tap would log a wrong event.
+  if (!hasFailed) {
+    return isTapGuarded && <View collapsable={false} style={StyleSheet.absoluteFill} />;
+  }
 
   const { saveError, retry, formatRetryFailure } = MESSAGES.recovery;
   return (
@@ -21,6 +37,7 @@ export default function SaveErrorOverlay() {
       actions={<Button label={retry} icon="refresh" onPress={retrySave} style={styles.retry} />}
     >
       <View style={styles.details}>
+        <CprCountdown variant="display" isCentered />
         <Notice text={saveError.advice} tone="slate" />
         <ErrorText text={formatRetryFailure(failureCount)} />
       </View>

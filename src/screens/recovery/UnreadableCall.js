@@ -6,8 +6,8 @@ import { useCallStore } from '../../hooks/useStores';
 import { formatError, MESSAGES } from '../../i18n';
 import RecoveryMessage from './components/RecoveryMessage';
 
-/** The body of Call Review for a call that cannot be read. After a deletion it goes back, or calls onDeleted. */
-export default function UnreadableCall({ callId, onRetry, onDeleted }) {
+/** The body of Call Review for a call that cannot be read. */
+export default function UnreadableCall({ callId, onRetry }) {
   const navigation = useNavigation();
   const { showDialog, showMessage } = useOverlays();
   const deleteCall = useCallStore((state) => state.deleteCall);
@@ -16,7 +16,7 @@ export default function UnreadableCall({ callId, onRetry, onDeleted }) {
   function deleteAndLeave() {
     const { error } = deleteCall(callId);
     if (error) showMessage(formatError(error), 'error');
-    else (onDeleted ?? navigation.goBack)();
+    else navigation.goBack();
   }
 
   function confirmDeletion() {
@@ -31,7 +31,7 @@ export default function UnreadableCall({ callId, onRetry, onDeleted }) {
   return (
     <RecoveryMessage icon="warning-outline" text={text}>
       <Button label={text.deleteLabel} variant="outlined" onPress={confirmDeletion} />
-      {onRetry && <Button label={retry} icon="refresh" onPress={onRetry} />}
+      <Button label={retry} icon="refresh" onPress={onRetry} />
     </RecoveryMessage>
   );
 }

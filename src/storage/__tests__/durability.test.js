@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { createFakeIdGenerator } from '../../../dev/fakes/generateId';
 import { createFakeStorage } from '../../../dev/fakes/storage';

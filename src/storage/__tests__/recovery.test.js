@@ -42,6 +42,28 @@ describe('a failed read', () => {
     },
   );
 
+  test.each([METADATA_KEY, SYNC_KEY, getIndexKey(0)])('of %s can be repaired', async (key) => {
+    const { app, endedIds } = await launchWithCalls();
+    const nextApp = await app.restart((storage) => storage.unreadableKeys.add(key));
+
+    await nextApp.lifecycle.launchWithoutUnreadableKey();
+
+    expect(await loadHistoryIds(nextApp)).toEqual(endedIds);
+    expect(getActiveLabels(nextApp)).toEqual(['IO access']);
+  });
+
+  test('of config does not replace it when it is readable again', async () => {
+    const app = await launchApp();
+    app.config.updateSettings({ cycleSeconds: 90 });
+    await flushPromises();
+    const nextApp = await app.restart((storage) => storage.unreadableKeys.add(CONFIG_KEY));
+    nextApp.storage.unreadableKeys.clear();
+
+    await nextApp.lifecycle.launchWithoutUnreadableKey();
+
+    expect(nextApp.config.settings.cycleSeconds).toBe(90);
+  });
+
   test('of an older index page is reported, and succeeds on retry', async () => {
     const { app, endedIds } = await launchWithCalls(160);
     const nextApp = await app.restart((storage) => storage.unreadableKeys.add(getIndexKey(0)));
@@ -179,4 +201,16 @@ test.each([
   const nextApp = await app.restart();
 
   expect(nextApp.calls.records[activeId].events).toMatchObject([fields]);
+});
+
+test.each([
+  ['no active layout', { isActive: false }],
+  ['a layout that lists a missing button', { buttonIds: ['missing'] }],
+])('a config with %s counts as damaged', async (_, fields) => {
+  const app = await launchApp();
+  editStoredValue(app, CONFIG_KEY, ({ layouts }) => Object.assign(layouts[0], fields));
+
+  const nextApp = await app.restart();
+
+  expect(nextApp.lifecycle).toMatchObject({ status: 'readFailed', unreadableKey: CONFIG_KEY });
 });

@@ -8,9 +8,11 @@ export default function CrashScreen({ onReturn }) {
   const isCallActive = useCallStore((state) => state.activeCallId !== null);
   const text = isCallActive ? MESSAGES.recovery.crashDuringCall : MESSAGES.recovery.crash;
 
-  // An open sheet or dialog may be what failed to render.
   function returnToApp() {
+    // An open sheet or dialog may be what failed to render.
     overlays.setState(overlays.getInitialState());
+    // Undo would appear under this button, where a double tap could remove an event.
+    calls.getState().clearLastEntry();
     onReturn();
   }
 

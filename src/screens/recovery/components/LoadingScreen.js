@@ -5,7 +5,8 @@ import { SPACING } from '../../../constants';
 import usePalette from '../../../hooks/usePalette';
 import { MESSAGES } from '../../../i18n';
 
-const LOGO_SIZE = 96;
+/** Equals the splash screen's imageWidth in app.json. */
+const LOGO_SIZE = 112;
 
 /** Continues the splash screen, so its logo is at the exact center. */
 export default function LoadingScreen() {

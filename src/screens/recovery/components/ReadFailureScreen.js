@@ -1,14 +1,20 @@
 import { useLifecycleStore } from '../../../hooks/useStores';
 import { MESSAGES } from '../../../i18n';
-import { CONFIG_KEY, isCallKey } from '../../../storage/keys';
+import { selectUnreadableKind } from '../../../store/lifecycleStore';
 import RecoveryScreen from './RecoveryScreen';
 
+const TEXT_BY_KIND = {
+  config: MESSAGES.recovery.configReadFailure,
+  call: MESSAGES.recovery.callReadFailure,
+};
+
 export default function ReadFailureScreen() {
-  const unreadableKey = useLifecycleStore((state) => state.unreadableKey);
+  const kind = useLifecycleStore(selectUnreadableKind);
   const failureCount = useLifecycleStore((state) => state.launchFailureCount);
   const launch = useLifecycleStore((state) => state.launch);
   const launchWithoutKey = useLifecycleStore((state) => state.launchWithoutUnreadableKey);
-  const text = getFailureText(unreadableKey);
+  const text = TEXT_BY_KIND[kind] ?? MESSAGES.recovery.readFailure;
+  const isDestructive = kind !== 'rebuildable';
 
   return (
     <RecoveryScreen
@@ -16,15 +22,7 @@ export default function ReadFailureScreen() {
       text={text}
       errorText={MESSAGES.recovery.formatRetryFailure(failureCount)}
       action={{ label: MESSAGES.recovery.retry, icon: 'refresh', onPress: launch }}
-      fallback={
-        text.fallback && { ...text.fallback, isDestructive: true, onConfirm: launchWithoutKey }
-      }
+      fallback={kind && { ...text.fallback, isDestructive, onConfirm: launchWithoutKey }}
     />
   );
-}
-
-function getFailureText(unreadableKey) {
-  if (unreadableKey === CONFIG_KEY) return MESSAGES.recovery.configReadFailure;
-  if (unreadableKey !== null && isCallKey(unreadableKey)) return MESSAGES.recovery.callReadFailure;
-  return MESSAGES.recovery.readFailure;
 }

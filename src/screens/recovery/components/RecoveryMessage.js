@@ -4,7 +4,7 @@ import { EmptyState, ErrorText, Notice } from '../../../components';
 import { SPACING } from '../../../constants';
 import useAnnouncement from '../../../hooks/useAnnouncement';
 
-/** Explains a failure with `text`, which is `{ title, message, advice? }`, above the buttons in `children`. */
+/** Shows `text`, which is `{ title, message, advice? }`, above the buttons in `children`. */
 export default function RecoveryMessage({ icon, tone = 'amber', text, errorText, children }) {
   useAnnouncement(text.title);
 

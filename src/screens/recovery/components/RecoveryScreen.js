@@ -1,8 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, ScreenContainer } from '../../../components';
-import ConfirmationDialog from '../../../components/ConfirmationDialog';
+import { Button, ConfirmationDialog, ScreenContainer } from '../../../components';
 import RecoveryMessage from './RecoveryMessage';
 
 /**

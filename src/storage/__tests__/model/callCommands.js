@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { CPR_ACTIONS, createCprDraft } from '../../../domain/cpr/drafts';
 import { createButtonDraft } from '../../../domain/events';
@@ -60,6 +60,10 @@ function removeFromModel(model, { callId, id }) {
   model.updateEvents(callId, (events) => events.filter((event) => event.id !== id));
 }
 
+function omitCall(model, callId) {
+  return Object.fromEntries(Object.entries(model.getState().calls).filter(([id]) => id !== callId));
+}
+
 const logEvent = defineCommand('logEvent', [draft], ({ model, app }, eventDraft) => {
   startCall({ model, app });
   app.services.clock.shiftTime(1000);
@@ -80,7 +84,22 @@ const openReview = defineCommand('openReview', [fc.nat()], async (context, selec
   context.system.openCallId = call.id;
 });
 
+const mergeCalls = defineCommand('mergeCalls', [fc.nat()], async ({ model, app }, selector) => {
+  const calls = Object.values(model.getState().calls);
+  if (calls.length < 2) return;
+  const source = selectItem(calls, selector);
+  const target = selectItem(calls, selector + 1);
+  const { value: record } = await app.sync.mergeCalls(source.id, target.id);
+  if (!record) return;
+
+  const mergedCall = projectRecord(record);
+  const listIds = (events) => events.map((event) => event.id).sort();
+  expect(listIds(mergedCall.events)).toEqual(listIds([...source.events, ...target.events]));
+  model.setState({ calls: { ...omitCall(model, source.id), [target.id]: mergedCall } });
+});
+
 export const CALL_COMMANDS = [
+  mergeCalls,
   ...repeatArbitrary(8, logEvent),
   ...repeatArbitrary(2, endCall),
   ...repeatArbitrary(2, openReview),
@@ -96,8 +115,7 @@ export const CALL_COMMANDS = [
     const entry = selectItem(app.history.entries, selector);
     if (!entry) return;
     expect(app.calls.deleteCall(entry.id).error).toBeUndefined();
-    const keptCalls = Object.entries(model.getState().calls).filter(([id]) => id !== entry.id);
-    model.setState({ calls: Object.fromEntries(keptCalls) });
+    model.setState({ calls: omitCall(model, entry.id) });
   }),
 
   defineCallCommand('renameCall', [userText], ({ model, app, call }, text) => {

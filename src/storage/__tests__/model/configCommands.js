@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { projectConfig } from './createModel';
 import { defineCommand, repeatArbitrary, selectItem, userText } from './defineCommand';

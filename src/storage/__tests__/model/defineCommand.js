@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 /**
  * Returns an arbitrary of fast-check commands. `run({ model, system, app }, ...args)` receives one

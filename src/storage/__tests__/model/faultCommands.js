@@ -1,7 +1,8 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { createIndexEntry } from '../../../domain/calls';
 import { HOUR_MS, MINUTE_MS } from '../../../domain/time';
+import { getListedEntry } from '../../indexEntries';
 import { getCallIdFromKey, getIndexKey, isCallKey, METADATA_KEY } from '../../keys';
 import { flushPromises } from '../launchApp';
 import { projectConfig, projectRecord } from './createModel';
@@ -23,7 +24,9 @@ export async function readVerifiedState(app) {
   await app.history.loadAllEntries();
   const callIds = [...app.storage.values.keys()].filter(isCallKey).map(getCallIdFromKey);
   const results = await Promise.all(callIds.map((callId) => app.history.readRecord(callId)));
-  const records = results.map((result) => result.value).filter(Boolean);
+  const records = results
+    .map((result) => result.value)
+    .filter((record) => record && getListedEntry(record));
   const activeRecords = records.filter(({ call }) => call.status === 'active');
   const endedRecords = records.filter(({ call }) => call.status === 'ended');
 
