@@ -3,9 +3,9 @@ const MAX_READABLE_BYTES = 2_000_000;
 
 /**
  * Returns an in-memory storage service with the failure modes of AsyncStorage.
- * Pass the `values` of an earlier instance to simulate a restart; `delayMs` slows every write.
+ * Pass the `values` of an earlier instance to simulate a restart.
  */
-export function createFakeStorage({ values = new Map(), delayMs = 0 } = {}) {
+export function createFakeStorage({ values = new Map() } = {}) {
   const readKeys = [];
   const writtenKeys = [];
   const unreadableKeys = new Set();
@@ -18,7 +18,6 @@ export function createFakeStorage({ values = new Map(), delayMs = 0 } = {}) {
 
   /** Like multiSet and multiRemove, applies `keys` in order and not atomically. */
   async function applyWrite(keys, applyToKey) {
-    if (delayMs > 0) await new Promise((resolve) => setTimeout(resolve, delayMs));
     await pausePromise;
     if (areWritesFailing) throw new Error(`Simulated write failure for keys ${keys}`);
 
@@ -74,7 +73,7 @@ export function createFakeStorage({ values = new Map(), delayMs = 0 } = {}) {
       isNextWritePartial = true;
     },
 
-    /** Keeps every write pending until resumeWrites. */
+    /** Simulates slow writes: keeps each one pending until resumeWrites. */
     pauseWrites() {
       pausePromise ??= new Promise((resolve) => {
         resolvePause = resolve;
