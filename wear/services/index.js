@@ -1,16 +1,16 @@
-import { createAppStateService } from '../../src/services/appState';
 import { createClockService } from '../../src/services/clock';
 import { generateId } from '../../src/services/generateId';
 import { createHapticsService } from '../../src/services/haptics';
 import { createKeepAwakeService } from '../../src/services/keepAwake';
 import { createStorageService } from '../../src/services/storage';
 import { createWatchLinkService } from '../../src/services/watchLink';
+import { createWatchAppStateService } from './appState';
 import { createWatchNotificationsService } from './notifications';
 import { createWearSystemService } from './wearSystem';
 
 export function createWatchServices() {
   return {
-    appState: createAppStateService(),
+    appState: createWatchAppStateService(),
     clock: createClockService(),
     generateId,
     haptics: createHapticsService(),

@@ -1,5 +1,4 @@
 import { requireNativeModule } from 'expo';
-import { BackHandler } from 'react-native';
 
 export function createWearSystemService() {
   const nativeModule = requireNativeModule('WearSystem');
@@ -9,6 +8,6 @@ export function createWearSystemService() {
     showOngoingActivity: ({ title, elapsedMs }) =>
       nativeModule.showOngoingActivity(title, elapsedMs),
     hideOngoingActivity: () => nativeModule.hideOngoingActivity(),
-    returnToWatchFace: () => BackHandler.exitApp(),
+    returnToWatchFace: () => nativeModule.returnToWatchFace(),
   };
 }

@@ -1,5 +1,4 @@
 import { requireNativeModule } from 'expo';
-import { BackHandler } from 'react-native';
 
 import { createWearSystemService } from '../wearSystem';
 
@@ -9,6 +8,7 @@ const nativeModule = {
   enableRotaryScrolling: jest.fn(),
   showOngoingActivity: jest.fn(),
   hideOngoingActivity: jest.fn(),
+  returnToWatchFace: jest.fn(),
 };
 requireNativeModule.mockImplementation((name) => ({ WearSystem: nativeModule })[name]);
 
@@ -18,7 +18,7 @@ test('showOngoingActivity passes title and elapsedMs as positional arguments', (
   expect(nativeModule.showOngoingActivity).toHaveBeenCalledWith('Call in progress', 4000);
 });
 
-test.each(['enableRotaryScrolling', 'hideOngoingActivity'])(
+test.each(['enableRotaryScrolling', 'hideOngoingActivity', 'returnToWatchFace'])(
   '%s calls the native function',
   (name) => {
     createWearSystemService()[name]();
@@ -26,11 +26,3 @@ test.each(['enableRotaryScrolling', 'hideOngoingActivity'])(
     expect(nativeModule[name]).toHaveBeenCalledWith();
   },
 );
-
-test("returnToWatchFace invokes the activity's default back action", () => {
-  const exitApp = jest.spyOn(BackHandler, 'exitApp').mockImplementation(() => {});
-
-  createWearSystemService().returnToWatchFace();
-
-  expect(exitApp).toHaveBeenCalledTimes(1);
-});
