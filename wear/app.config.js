@@ -35,7 +35,7 @@ module.exports = {
       {
         icon: '../assets/icons/notification-icon.png',
         color: ACCENT_COLOR,
-        sounds: ['../assets/sounds/cycle_end.wav'],
+        sounds: ['../assets/sounds/cycle_end.wav', '../assets/sounds/silence.wav'],
       },
     ],
     [

@@ -26,11 +26,11 @@ export const WATCH_MESSAGES = {
 
   setup: { title: 'Open Callstamp on your phone' },
 
-  readFailure: { title: 'Could not read saved entries', message: 'Nothing was changed.' },
+  readFailure: { title: 'Could not load', message: 'Nothing was deleted.' },
 
   saveFailure: {
     title: 'Could not save',
-    timeIsKept: 'It keeps the time of your tap.',
+    timeIsKept: 'Retry keeps the original time.',
     discard: 'Discard',
     callChanged: 'The call has changed. Add this on your phone.',
   },

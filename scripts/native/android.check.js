@@ -77,6 +77,7 @@ describe.each(APPS)('%s project', (app) => {
 
   test.each([
     'raw/cycle_end.wav',
+    'raw/silence.wav',
     'drawable-xhdpi/notification_icon.png',
     'mipmap-xhdpi/ic_launcher_foreground.webp',
     'mipmap-xhdpi/ic_launcher_monochrome.webp',

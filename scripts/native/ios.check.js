@@ -61,10 +61,8 @@ describe('phone target', () => {
     expect(readPlist('Supporting/Expo.plist').EXUpdatesEnabled).toBe(false);
   });
 
-  test('contains the notification sound', () => {
-    expect(getPhoneBuildPhaseFiles('PBXResourcesBuildPhase', 'Resources')).toContain(
-      'cycle_end.wav',
-    );
+  test.each(['cycle_end.wav', 'silence.wav'])('contains the notification sound %s', (fileName) => {
+    expect(getPhoneBuildPhaseFiles('PBXResourcesBuildPhase', 'Resources')).toContain(fileName);
   });
 
   test('embeds the watch app', () => {
@@ -79,6 +77,8 @@ describe.each(['Debug', 'Release'])('watch target in %s', (buildConfiguration) =
 
   test.each([
     ['SDKROOT', 'watchos'],
+    ['WATCHOS_DEPLOYMENT_TARGET', '10.0'],
+    ['INFOPLIST_KEY_CFBundleDisplayName', 'Callstamp'],
     ['PRODUCT_BUNDLE_IDENTIFIER', 'app.callstamp.watchkitapp'],
     ['INFOPLIST_KEY_WKCompanionAppBundleIdentifier', 'app.callstamp'],
     ['ASSETCATALOG_COMPILER_APPICON_NAME', 'AppIcon'],
@@ -92,4 +92,13 @@ describe.each(['Debug', 'Release'])('watch target in %s', (buildConfiguration) =
   ])("sets %s to the phone app's %s", (key, infoPlistKey) => {
     expect(getWatchSetting(key)).toBe(readPlist('Info.plist')[infoPlistKey]);
   });
+});
+
+test('the watch target has a generated icon', () => {
+  const iconDirectory = path.join(
+    outputDirectory,
+    'targets/watch/Assets.xcassets/AppIcon.appiconset',
+  );
+
+  expect(fs.readdirSync(iconDirectory)).toContainEqual(expect.stringMatching(/\.png$/));
 });

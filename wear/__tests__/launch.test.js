@@ -33,7 +33,7 @@ test.each([
 test('a read failure writes nothing to the watch storage', async () => {
   const { watch, watchServices } = await renderWatchApp({ arrangeWatch: failReads });
 
-  expect(watch.getByText('Could not read saved entries')).toBeVisible();
+  expect(watch.getByText('Could not load')).toBeVisible();
   expect(watchServices.storage.writtenKeys).toEqual([]);
 });
 
