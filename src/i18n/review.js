@@ -97,6 +97,7 @@ export default {
     firstRhythm: 'First rhythm',
     shocks: 'Shocks',
     first: (time) => `First ${time}`,
+    priorCount: (count) => `Includes ${count} before our care`,
     firstEpinephrine: 'First epinephrine',
     cprTime: 'CPR time',
     outcome: 'Outcome',

@@ -17,12 +17,6 @@ export default function CallReviewScreen({ navigation, route }) {
     if (status === 'deleted') navigation.goBack();
   }, [navigation, status]);
 
-  // Watch sync can move all events of this call into another one.
-  const mergedIntoCallId = record?.events.length === 0 ? record.call.mergedIntoCallId : null;
-  useEffect(() => {
-    if (mergedIntoCallId) navigation.setParams({ callId: mergedIntoCallId });
-  }, [navigation, mergedIntoCallId]);
-
   if (status === 'open') return <CallReview key={callId} record={record} />;
 
   return (

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { renderActiveCall } from '../../../../dev/testing/renderApp';
 import { createButtonEntry } from '../../../domain/review/__tests__/fixtures';
@@ -76,6 +76,15 @@ describe('Edit call times', () => {
       expect(Date.parse(call.endedAt)).toBe(Date.parse('2026-01-08T10:20:00-06:00'));
     },
   );
+
+  test('a rejection disappears when the time is changed', async () => {
+    await renderReview(ENTRIES);
+    await saveCallTime('End', '0904');
+
+    fireEvent.press(screen.getAllByRole('button', { name: '+1 min' }).at(-1));
+
+    expect(screen.queryByText(/The end cannot/)).not.toBeOnTheScreen();
+  });
 
   test('the active call stays active after its start is edited', async () => {
     const { readStoredRecords } = await renderActiveCall({ startTime: '2026-01-08T14:02:00Z' });

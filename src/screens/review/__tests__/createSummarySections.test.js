@@ -113,6 +113,15 @@ describe('arrests', () => {
     ]);
   });
 
+  test.each([
+    ['Includes 1 before our care', createCprEntry(10, 'shock')],
+    ['1 mg · Before our care', createDoseEntry(10, 'Epinephrine', 1)],
+  ])('a treatment from before our care reads "%s"', (expectedDetail, entry) => {
+    const entries = [createCprEntry(0, 'start'), { ...entry, isPriorToCare: true }];
+
+    expect(getRowsByTitle(entries)['CPR from 09:00'].flat()).toContain(expectedDetail);
+  });
+
   test('each arrest has its own section', () => {
     const entries = [createCprEntry(0, 'start'), createCprEntry(60, 'rosc')];
 

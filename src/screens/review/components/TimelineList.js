@@ -16,8 +16,8 @@ const EMPTY_STATE_ICONS = {
   cpr: { icon: CATEGORY_ICONS.cpr, tone: 'red' },
 };
 
-/** In viewport heights: the visible one and three on each side. */
-const WINDOW_SIZE = 7;
+/** In viewport heights: the visible one and two on each side. */
+const WINDOW_SIZE = 5;
 
 export default function TimelineList({ call, events, emptyStateName, onToggle }) {
   const timeFormat = useTimeFormat(call);

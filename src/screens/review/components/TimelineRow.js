@@ -22,6 +22,7 @@ const MARK_BADGES = {
   fromWatch: { label: TEXT.marks.fromWatch, tone: 'slate', icon: 'watch-outline' },
 };
 
+const NO_BREAK_SPACE = '\u00A0';
 const TIME_COLUMN_WIDTHS = { twentyFourHour: 66, twelveHour: 92 };
 
 export default memo(function TimelineRow({
@@ -118,7 +119,7 @@ function EventTexts({ event, details, badges }) {
       <View style={styles.details}>
         {details.length > 0 && (
           <AppText color="onSurfaceVariant" style={styles.detailText}>
-            {details.join('\n')}
+            {keepNumbersWithUnits(details.join('\n'))}
           </AppText>
         )}
         {badges.map((badge) => (
@@ -127,6 +128,10 @@ function EventTexts({ event, details, badges }) {
       </View>
     </View>
   );
+}
+
+function keepNumbersWithUnits(text) {
+  return text.replace(/(\d) /g, `$1${NO_BREAK_SPACE}`);
 }
 
 const createStyles = (palette) =>

@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { memo, useCallback, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Card, OptionGroup } from '../../../components';
@@ -11,7 +11,7 @@ import DocumentedProgress from './DocumentedProgress';
 import TimelineActions from './TimelineActions';
 import TimelineList from './TimelineList';
 
-export default function TimelineTab({ record }) {
+export default memo(function TimelineTab({ record }) {
   const [filterName, setFilterName] = useState('all');
   const setDocumented = useCallStore((state) => state.setDocumented);
   const { retainedIds, retainId } = useRetainedIds();
@@ -59,7 +59,7 @@ export default function TimelineTab({ record }) {
       <TimelineActions callId={record.call.id} shownEvents={shownEvents} />
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { flex: 1 },

@@ -6,26 +6,31 @@ import { useCallStore, useStores } from '../../../hooks/useStores';
 export default function useOpenedCall(callId) {
   const { calls } = useStores();
   const record = useCallStore((state) => state.records[callId]);
-  const [statusWithoutRecord, setStatusWithoutRecord] = useState('loading');
+  const [outcome, setOutcome] = useState(null);
   const [retryCount, setRetryCount] = useState(0);
 
   useEffect(() => {
     const { openCall, closeCall } = calls.getState();
     let isCurrent = true;
     openCall(callId).then(({ error }) => {
-      // Once the call has opened, only its deletion removes the record.
-      if (isCurrent) setStatusWithoutRecord(error ? 'unreadable' : 'deleted');
+      if (isCurrent) setOutcome({ callId, error });
     });
     return () => {
       isCurrent = false;
-      setStatusWithoutRecord('loading');
       closeCall(callId);
     };
   }, [calls, callId, retryCount]);
 
-  return {
-    record,
-    status: record ? 'open' : statusWithoutRecord,
-    retryOpen: () => setRetryCount(retryCount + 1),
-  };
+  function getStatus() {
+    if (record) return 'open';
+    if (outcome?.callId !== callId) return 'loading';
+    return outcome.error ? 'unreadable' : 'deleted';
+  }
+
+  function retryOpen() {
+    setOutcome(null);
+    setRetryCount(retryCount + 1);
+  }
+
+  return { record, status: getStatus(), retryOpen };
 }

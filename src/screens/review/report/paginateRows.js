@@ -1,10 +1,10 @@
 // Sizes of the timeline table in reportStyles.js. The line lengths are for A4, the narrower paper,
 // and the page height is for Letter, the shorter, less the heading and footer.
-const PAGE_HEIGHT_PX = 800;
+const PAGE_HEIGHT_PX = 760;
 const LINE_HEIGHT_PX = 16;
 const ROW_PADDING_PX = 7;
 const LABEL_LINE_LENGTH = 22;
-const DETAILS_LINE_LENGTH = 46;
+const DETAILS_LINE_LENGTH = 42;
 
 /**
  * Splits `rows` into lists that each fit on a page. WebKit, which renders the PDF on iOS, neither

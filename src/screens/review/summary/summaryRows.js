@@ -83,13 +83,18 @@ function createShockRow(shocks, { formatMinute }) {
     shocks.length === 1
       ? joinDetails(firstTime, lastEnergy)
       : joinDetails(TEXT.first(firstTime), lastEnergy && TEXT.last(lastEnergy));
-  return createRow(TEXT.shocks, String(shocks.length), [detail]);
+  const priorCount = shocks.filter((shock) => shock.isPriorToCare).length;
+  const priorDetail = priorCount > 0 && TEXT.priorCount(priorCount);
+  return createRow(TEXT.shocks, String(shocks.length), [detail, priorDetail]);
 }
 
 function createEpinephrineRow(dose, { formatSecond }) {
   if (!dose) return createRow(TEXT.firstEpinephrine, TEXT.notLogged);
-  const amount = dose.amount !== null && formatDose(dose);
-  return createRow(TEXT.firstEpinephrine, formatSecond(dose.occurredAt), [amount]);
+  const detail = joinDetails(
+    dose.amount !== null && formatDose(dose),
+    dose.isPriorToCare && TEXT.priorToCare,
+  );
+  return createRow(TEXT.firstEpinephrine, formatSecond(dose.occurredAt), [detail]);
 }
 
 function createOutcomeRow({ outcome, endedAt }, { isActive, formatSecond }) {
