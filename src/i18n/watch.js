@@ -83,15 +83,12 @@ export default {
   keepSeparate: 'Keep separate',
   dismiss: 'Dismiss',
 
-  endEarlier: {
-    phone: {
-      title: 'End the phone’s call?',
-      message: 'It started first. The watch’s call continues on both devices.',
-    },
-    watch: {
-      title: 'End the watch’s call?',
-      message: 'It started first. The phone’s call continues on both devices.',
-    },
+  endDialog: {
+    phoneTitle: 'End the phone’s call?',
+    watchTitle: 'End the watch’s call?',
+    phoneFirst: 'It started first. The watch’s call continues on both devices.',
+    watchFirst: 'It started first. The phone’s call continues on both devices.',
+    watchOnly: 'Its timers stop on the watch. The call stays in History.',
   },
 
   merge: {

@@ -75,7 +75,7 @@ test('the call of the watch can be ended after that of the phone', async () => {
   const { pressButtons, getWatchCallId } = await renderParallelCalls();
   await pressButtons('End call', 'End call', 'Back');
 
-  await pressButtons('End the watch call');
+  await pressButtons('End the watch call', 'End call');
 
   expect(getWatchCallId()).toBeNull();
 });

@@ -11,15 +11,16 @@ export default function NoticeList({ navigation }) {
   // The next notice moves under the finger, so a double tap would dismiss it unread.
   const acceptTap = useTapGuard();
 
-  return notices.map((notice) => {
-    const Component = notice.type === 'parallelCall' ? ParallelCallNotice : CallNotice;
-    return (
-      <Component
+  return notices.map((notice) =>
+    notice.type === 'parallelCall' ? (
+      <ParallelCallNotice key={getNoticeKey(notice)} notice={notice} navigation={navigation} />
+    ) : (
+      <CallNotice
         key={getNoticeKey(notice)}
         notice={notice}
         navigation={navigation}
         onDismiss={() => acceptTap() && dismissNotice(notice)}
       />
-    );
-  });
+    ),
+  );
 }

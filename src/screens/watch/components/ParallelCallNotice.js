@@ -2,16 +2,16 @@ import { Button } from '../../../components';
 import { MESSAGES } from '../../../i18n';
 import useCallEntry from '../hooks/useCallEntry';
 import useConfirmMerge from '../hooks/useConfirmMerge';
-import useContinueLaterCall from '../hooks/useContinueLaterCall';
+import useParallelCallChoices from '../hooks/useParallelCallChoices';
 import NoticeCard from './NoticeCard';
 
 /** Asks whether the calls that the phone and the watch each started are of the same patient. */
-export default function ParallelCallNotice({ notice, navigation, onDismiss }) {
+export default function ParallelCallNotice({ notice, navigation }) {
   const { samePatient, newPatient, continueWatchCall, endWatchCall } = MESSAGES.watch;
   const phoneEntry = useCallEntry(notice.phoneCallId);
   const watchEntry = useCallEntry(notice.callId);
   const confirmMerge = useConfirmMerge(navigation);
-  const continueLaterCall = useContinueLaterCall(notice, navigation);
+  const { confirmEndWatchCall, continueLaterCall } = useParallelCallChoices(notice, navigation);
   if (!watchEntry) return null;
 
   const isPhoneCallActive = phoneEntry?.status === 'active';
@@ -34,7 +34,7 @@ export default function ParallelCallNotice({ notice, navigation, onDismiss }) {
         label={isPhoneCallActive ? newPatient : continueWatchCall}
         onPress={() => continueLaterCall(watchEntry, phoneEntry)}
       />
-      {!isPhoneCallActive && <Choice label={endWatchCall} onPress={onDismiss} />}
+      {!isPhoneCallActive && <Choice label={endWatchCall} onPress={() => confirmEndWatchCall()} />}
     </NoticeCard>
   );
 }

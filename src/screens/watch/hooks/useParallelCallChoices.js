@@ -4,11 +4,9 @@ import useOverlays from '../../../hooks/useOverlays';
 import { useSyncStore } from '../../../hooks/useStores';
 import { formatError, MESSAGES } from '../../../i18n';
 
-/**
- * Returns `(watchEntry, phoneEntry) => void`, which answers a parallelCall notice with "New
- * patient": after a confirmation, the call that started first ends and the other continues.
- */
-export default function useContinueLaterCall(notice, navigation) {
+/** Returns the answers to a parallelCall notice that keep the two calls separate. */
+export default function useParallelCallChoices(notice, navigation) {
+  const { endDialog } = MESSAGES.watch;
   const activateWatchCall = useSyncStore((state) => state.activateWatchCall);
   const dismissNotice = useSyncStore((state) => state.dismissNotice);
   const { showDialog, showMessage } = useOverlays();
@@ -22,19 +20,31 @@ export default function useContinueLaterCall(notice, navigation) {
     showMessage(formatError(error), 'error');
   }
 
-  return function continueLaterCall(watchEntry, phoneEntry) {
+  function confirmEndWatchCall(message = endDialog.watchOnly) {
+    showDialog({
+      icon: 'stop-circle-outline',
+      title: endDialog.watchTitle,
+      message,
+      confirmLabel: MESSAGES.activeCall.endCall,
+      isDestructive: true,
+      onConfirm: () => dismissNotice(notice),
+    });
+  }
+
+  /** Ends the call that started first, after a confirmation. The other continues. */
+  function continueLaterCall(watchEntry, phoneEntry) {
     if (phoneEntry?.status !== 'active') {
       continueWatchCall();
     } else if (phoneEntry.startedAt <= watchEntry.startedAt) {
-      confirmEndCall({ ...MESSAGES.watch.endEarlier.phone, onEnded: continueWatchCall });
-    } else {
-      showDialog({
-        ...MESSAGES.watch.endEarlier.watch,
-        icon: 'stop-circle-outline',
-        confirmLabel: MESSAGES.activeCall.endCall,
-        isDestructive: true,
-        onConfirm: () => dismissNotice(notice),
+      confirmEndCall({
+        title: endDialog.phoneTitle,
+        message: endDialog.phoneFirst,
+        onEnded: continueWatchCall,
       });
+    } else {
+      confirmEndWatchCall(endDialog.watchFirst);
     }
-  };
+  }
+
+  return { confirmEndWatchCall, continueLaterCall };
 }
