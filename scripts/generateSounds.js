@@ -64,7 +64,8 @@ function createMetronomeLoop() {
 /** Writes `samples` as 16-bit mono PCM, normalized to PEAK_SAMPLE_VALUE. */
 function writeSound(fileName, samples) {
   const peak = samples.reduce((maximum, sample) => Math.max(maximum, Math.abs(sample)), 0);
-  const pcmSamples = samples.map((sample) => Math.round((sample / peak) * PEAK_SAMPLE_VALUE));
+  const gain = peak === 0 ? 0 : PEAK_SAMPLE_VALUE / peak;
+  const pcmSamples = samples.map((sample) => Math.round(sample * gain));
   const waveFile = new WaveFile();
   waveFile.fromScratch(1, SAMPLE_RATE_HZ, '16', pcmSamples);
   writeFileSync(path.join(OUTPUT_DIRECTORY, fileName), waveFile.toBuffer());
@@ -73,3 +74,4 @@ function writeSound(fileName, samples) {
 writeSound('cycle_warning.wav', createWarningCue());
 writeSound('cycle_end.wav', createCycleEndCue());
 writeSound('metronome.wav', createMetronomeLoop());
+writeSound('silence.wav', createSilence(0.2));

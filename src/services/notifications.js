@@ -4,8 +4,10 @@ import { Linking, Platform } from 'react-native';
 import { MESSAGES } from '../i18n';
 import { ANDROID_VIBRATION_PATTERNS } from './vibrationPatterns';
 
-/** Must be listed under `sounds` in the expo-notifications plugin of app.json. */
+// Both files must be listed under `sounds` in the expo-notifications plugin of app.json. iOS
+// vibrates only for a notification that has a sound, so a muted one plays the silent file.
 const SOUND_FILE_NAME = 'cycle_end.wav';
+const SILENT_FILE_NAME = 'silence.wav';
 
 // Android fixes a channel's sound at creation, so each value of soundOn has its own channel.
 const AUDIBLE_CHANNEL_ID = 'cycle-end';
@@ -72,7 +74,7 @@ function scheduleRequest({ id, title, body, fireAtMs, hasSound }) {
     content: {
       title,
       body,
-      sound: hasSound ? SOUND_FILE_NAME : false,
+      sound: hasSound ? SOUND_FILE_NAME : SILENT_FILE_NAME,
       vibrate: ANDROID_VIBRATION_PATTERNS.cycleEnd,
       priority: Notifications.AndroidNotificationPriority.MAX,
       interruptionLevel: 'timeSensitive',

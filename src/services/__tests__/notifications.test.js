@@ -46,11 +46,11 @@ test('a request becomes a time-sensitive notification with a date trigger', asyn
   ]);
 });
 
-test('the sound is one that app.json bundles', async () => {
+test.each([true, false])('app.json bundles the sound for hasSound %s', async (hasSound) => {
   const { service, pendingRequests } = setUpNotifications();
   const [, pluginOptions] = appConfig.expo.plugins.find(([name]) => name === 'expo-notifications');
 
-  await service.replaceSchedule([REQUEST]);
+  await service.replaceSchedule([{ ...REQUEST, hasSound }]);
 
   expect(pluginOptions.sounds).toContain(`./assets/sounds/${pendingRequests[0].content.sound}`);
 });
@@ -61,7 +61,7 @@ test('a request without sound still vibrates', async () => {
   await service.replaceSchedule([{ ...REQUEST, hasSound: false }]);
 
   expect(pendingRequests[0]).toMatchObject({
-    content: { sound: false, vibrate: expect.any(Array) },
+    content: { sound: 'silence.wav', vibrate: expect.any(Array) },
     trigger: { channelId: 'cycle-end-vibration' },
   });
 });
