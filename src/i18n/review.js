@@ -114,6 +114,7 @@ export default {
     timeZone: 'Times in',
     documented: 'Documented',
     created: (time) => `Created ${time}`,
+    startedOn: (date) => `Started ${date}`,
     timelinePart: (number, count) => (count > 1 ? `Timeline, ${number} of ${count}` : 'Timeline'),
     columns: ['Time', 'Offset', 'Event', 'Details', 'Documented'],
     yes: 'Yes',

@@ -17,7 +17,7 @@ export function renderTimeline(record, timeFormat) {
   const pages = paginateRows(timelineRows.map((row) => formatRow(row, record, timeFormat)));
   const callName = joinDetails(
     record.call.label,
-    formatWithPattern(record.call.startedAt, 'MMM D, YYYY', timeFormat),
+    TEXT.startedOn(formatWithPattern(record.call.startedAt, 'MMM D, YYYY', timeFormat)),
     formatUtcOffset(timeFormat.utcOffsetMinutes),
   );
   return pages

@@ -29,9 +29,9 @@ table { width: 100%; border-collapse: collapse; table-layout: fixed; }
 th, td { padding: 3px 8px 3px 0; text-align: left; vertical-align: top; }
 tr { break-inside: avoid; border-bottom: 1px solid #bbb; }
 thead tr, .date-divider { border-bottom: 1px solid; }
-th:nth-child(1) { width: 80px; }
+th:nth-child(1) { width: 88px; }
 th:nth-child(2) { width: 72px; }
-th:nth-child(3) { width: 170px; }
+th:nth-child(3) { width: 166px; }
 th:nth-child(5) { width: 76px; }
 th:nth-child(5), td:nth-child(5) { padding-right: 0; text-align: center; white-space: nowrap; }
 .checkbox { width: 12px; height: 12px; margin: 2px auto; border: 1px solid; }
