@@ -174,7 +174,7 @@ export default {
     quantityNegative: ({ field }) => `The ${field} cannot be negative.`,
     quantityZero: ({ field }) =>
       field === 'rate'
-        ? 'The rate must be more than 0. To end an infusion, use Stop.'
+        ? 'A rate cannot be 0. To end an infusion, use Stop.'
         : 'The amount must be more than 0.',
     quantityTooLarge: ({ field, max }) =>
       `The ${field} cannot be more than ${formatQuantity(max)}.`,

@@ -1,5 +1,6 @@
 import { getShortcutLabel } from '../layouts/buttonForm';
 import { LIMITS } from '../limits';
+import { memoizeByReference } from '../memoize';
 import { accept, reject } from '../result';
 import { foldText, normalizeText, parseRequiredText } from '../text';
 import { isDoseEvent } from './drafts';
@@ -7,16 +8,20 @@ import { parseChoice } from './units';
 
 const EPINEPHRINE_NAMES = ['epinephrine', 'adrenaline'];
 
+// Cached, because the picker sorts and searches up to 200 drugs on each keystroke.
+const getFoldedName = memoizeByReference((drug) => foldText(drug.name));
+const getDrugNameKey = memoizeByReference((drug) => getNameKey(drug.name));
+
 /** Adds every drug of newDrugs to config, or none if one is invalid. */
 export function addDrugs(config, newDrugs) {
   if (config.drugs.length + newDrugs.length > LIMITS.drugCount) {
     return reject('drugLimitReached', { limit: LIMITS.drugCount });
   }
-  const drugs = [...config.drugs];
+  let { drugs } = config;
   for (const newDrug of newDrugs) {
     const result = parseDrug(newDrug, drugs);
     if (result.error) return result;
-    drugs.push(result.value);
+    drugs = [...drugs, result.value];
   }
   return accept({ ...config, drugs });
 }
@@ -67,20 +72,23 @@ export function getCallDrugs(drugs, events) {
   return [...namesByDrugId].map(([drugId, drugName]) => resolveDrug(drugs, { drugId, drugName }));
 }
 
+/** Returns a copy of `drugs` ordered by name, ignoring case and accents. */
 export function sortDrugs(drugs) {
-  return [...drugs].sort((first, second) => first.name.localeCompare(second.name));
+  return [...drugs].sort((first, second) =>
+    getFoldedName(first) < getFoldedName(second) ? -1 : 1,
+  );
 }
 
 /** Returns the drugs whose name contains query, ignoring case and accents. */
 export function searchDrugs(drugs, query) {
-  const foldedQuery = foldText(query.trim());
-  return drugs.filter((drug) => foldText(drug.name).includes(foldedQuery));
+  const foldedQuery = foldText(query);
+  return drugs.filter((drug) => getFoldedName(drug).includes(foldedQuery));
 }
 
 /** Returns the drug with this name, ignoring case and outer spaces, or null. */
 export function findDrugByName(drugs, name) {
   const nameKey = getNameKey(name);
-  return drugs.find((drug) => getNameKey(drug.name) === nameKey) ?? null;
+  return drugs.find((drug) => getDrugNameKey(drug) === nameKey) ?? null;
 }
 
 /** Returns the drug with epinephrineDrugId, else the one named epinephrine, else null. */

@@ -7,6 +7,7 @@ import {
   findEpinephrineDrug,
   isEpinephrineDose,
   searchDrugs,
+  sortDrugs,
   updateDrug,
 } from '../drugs';
 import {
@@ -36,6 +37,12 @@ describe('addDrugs', () => {
     ['x'.repeat(41), 'The name is 1 character too long. The limit is 40.'],
   ])('rejects the name %j', (name, expectedMessage) => {
     expect(formatError(addDrugs(config, [createDrug(name)]).error)).toBe(expectedMessage);
+  });
+
+  test('rejects a name that occurs twice in newDrugs', () => {
+    expect(addDrugs(blankConfig, [FENTANYL, createDrug('FENTANYL')]).error.code).toBe(
+      'drugNameTaken',
+    );
   });
 
   test('rejects drug 201', () => {
@@ -124,6 +131,12 @@ test.each([
   ['an epinephrine infusion', createStart(1, EPINEPHRINE, 5), false],
 ])('isEpinephrineDose classifies %s', (_, event, expected) => {
   expect(isEpinephrineDose(event, 'epi')).toBe(expected);
+});
+
+test('sorting ignores case and accents', () => {
+  const drugs = ['Fentanyl', 'Étomidate', 'aspirin'].map((name) => createDrug(name));
+
+  expect(sortDrugs(drugs).map((drug) => drug.name)).toEqual(['aspirin', 'Étomidate', 'Fentanyl']);
 });
 
 test('search ignores case and accents', () => {

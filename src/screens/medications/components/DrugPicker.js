@@ -34,7 +34,7 @@ export default function DrugPicker({
       <NewDrugForm initialName={query} onAdded={onSelect} onCancel={() => setIsAdding(false)} />
     );
 
-  const isUnlisted = ({ name }) => findDrugByName([...drugs, ...callDrugs], name) === null;
+  const isUnlisted = ({ name }) => !findDrugByName(drugs, name) && !findDrugByName(callDrugs, name);
   const suggestedDrug = COMMON_DRUGS.find(
     (drug) => drug.name === suggestedDrugName && isUnlisted(drug),
   );
