@@ -3,7 +3,6 @@ export function createFakeWearSystem() {
     isRotaryScrollingEnabled: false,
     /** `{ title, elapsedMs }` while the Ongoing Activity is shown. */
     ongoingActivity: null,
-    exitCount: 0,
 
     async enableRotaryScrolling() {
       wearSystem.isRotaryScrollingEnabled = true;
@@ -14,9 +13,7 @@ export function createFakeWearSystem() {
     async hideOngoingActivity() {
       wearSystem.ongoingActivity = null;
     },
-    returnToWatchFace() {
-      wearSystem.exitCount += 1;
-    },
+    async returnToWatchFace() {},
   };
   return wearSystem;
 }

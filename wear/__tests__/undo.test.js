@@ -70,3 +70,14 @@ test('an Undo that cannot be stored reports that the event remains', async () =>
 
   expect(watch.getByText('Not removed')).toBeVisible();
 });
+
+test('Undo does not remove a newer tap that is still being stored', async () => {
+  const { watchServices, pressWatchButton, readStoredEvents } = await renderLoggedTap();
+  watchServices.storage.pauseWrites();
+  await pressWatchButton('IO access');
+
+  await pressWatchButton('Undo Intubation');
+  watchServices.storage.resumeWrites();
+
+  expect(await readStoredEvents()).toMatchObject([{ label: 'Intubation' }, { label: 'IO access' }]);
+});
