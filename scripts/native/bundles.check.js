@@ -11,7 +11,11 @@ import {
 const HERMES_MAGIC_NUMBER = 'c61fbc03c103191f';
 const PACKAGE_NAME_PATTERN = /node_modules\/((?:@[^/]+\/)?[^/]+)/;
 
-function hasNativeCode(packageName, platform) {
+// react-native-sortables loads this package only if its native module is present.
+const OPTIONAL_PACKAGE_NAME = 'react-native-haptic-feedback';
+
+function needsLinking(packageName, platform) {
+  if (packageName === OPTIONAL_PACKAGE_NAME) return false;
   return fs.existsSync(path.join(REPOSITORY_ROOT, 'node_modules', packageName, platform));
 }
 
@@ -56,7 +60,7 @@ describe.each([
     const linkedNames = resolveNativeModules({ app, platform }).packageNames;
 
     const unlinkedNames = [...importedNames].filter(
-      (name) => hasNativeCode(name, platform) && !linkedNames.includes(name),
+      (name) => needsLinking(name, platform) && !linkedNames.includes(name),
     );
 
     expect(unlinkedNames).toEqual([]);
