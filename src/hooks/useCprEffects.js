@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 
+import { getCycleEndMs } from '../domain/cpr/session';
 import { runBestEffort } from '../services/runBestEffort';
 import useClockTick from './useClockTick';
 import useCprCues from './useCprCues';
@@ -27,8 +28,9 @@ export default function useCprEffects() {
   useCprNotifications(session, soundOn);
   usePermissionRefresh();
 
-  useTickListener(() => {
-    if (isRunning) catchUpCpr();
+  useTickListener((nowMs, previousMs) => {
+    const hasClockMovedBack = nowMs < previousMs;
+    if (isRunning && (nowMs >= getCycleEndMs(session) || hasClockMovedBack)) catchUpCpr();
   });
 
   useEffect(() => {

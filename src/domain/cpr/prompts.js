@@ -1,4 +1,5 @@
 import { getTimeline } from '../events';
+import { memoizeByReference } from '../memoize';
 import { HOUR_MS, MINUTE_MS } from '../time';
 import { isArrestOngoing } from './session';
 
@@ -9,9 +10,13 @@ const INACTIVITY_TIMEOUT_MS = HOUR_MS;
 /** Covers the age of the latest clock tick and the skew of a watch's clock. */
 const CLOCK_TOLERANCE_MS = 5000;
 
+const findLatestFollowUpAction = memoizeByReference((events) =>
+  getTimeline(events).findLast(({ action }) => FOLLOW_UP_ACTIONS.includes(action)),
+);
+
 /** Returns the latest shock or pulse check while its joules or rhythm are offered, or null. */
 export function findFollowUpEvent({ events }, nowMs) {
-  const event = getTimeline(events).findLast(({ action }) => FOLLOW_UP_ACTIONS.includes(action));
+  const event = findLatestFollowUpAction(events);
   if (!event || event.action === 'rhythm' || event.isAddedLater) return null;
 
   // loggedAt is the earlier one when the device clock has moved back.

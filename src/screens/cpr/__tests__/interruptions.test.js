@@ -80,6 +80,14 @@ describe('with the device clock set back an hour', () => {
     expect(await readStoredActions()).toEqual(['start', 'cycleEnd', 'rosc']);
   });
 
+  test('ending the call keeps the completed cycle', async () => {
+    const { pressControl, readStoredActions } = await renderWithClockShift(-HOUR_MS);
+
+    for (const name of ['End call', 'End call']) await pressControl(name);
+
+    expect(await readStoredActions()).toEqual(['start', 'cycleEnd']);
+  });
+
   test('a shock still takes its joules', async () => {
     const { pressControl, readStoredEvents } = await renderWithClockShift(-HOUR_MS);
 

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { OptionButton } from '../../../components';
-import { TARGET_SIZE } from '../../../constants';
+import { SPACING, TARGET_SIZE } from '../../../constants';
 import { findFollowUpEvent, isArrestInactive, isClockBehind } from '../../../domain/cpr/prompts';
 import { useClockStore } from '../../../hooks/useStores';
 import { MESSAGES } from '../../../i18n';
@@ -45,6 +45,7 @@ function RhythmOptions() {
           role="button"
           label={label}
           onPress={(tapTimeMs) => logAction('rhythm', tapTimeMs, { rhythm: value })}
+          style={styles.option}
         />
       ))}
     </View>
@@ -53,5 +54,6 @@ function RhythmOptions() {
 
 const styles = StyleSheet.create({
   slot: { height: TARGET_SIZE.regular, justifyContent: 'center' },
-  options: { flexDirection: 'row', gap: 6 },
+  options: { flexDirection: 'row', gap: SPACING.tiny },
+  option: { flexShrink: 0, paddingHorizontal: 0 },
 });
