@@ -1,5 +1,6 @@
-const { AndroidConfig, withAndroidManifest, withPlugins } = require('expo/config-plugins');
+const { withPlugins } = require('expo/config-plugins');
 const withAndroidXmlFile = require('./withAndroidXmlFile');
+const withApplicationAttributes = require('./withApplicationAttributes');
 
 const STORAGE_DOMAINS = [
   'root',
@@ -32,13 +33,8 @@ const RULES_FILE = {
  * allowBackup="false" disables only the first of the two.
  */
 module.exports = function withDataExtractionRules(config) {
-  return withPlugins(config, [[withAndroidXmlFile, RULES_FILE], withRulesAttribute]);
+  return withPlugins(config, [
+    [withAndroidXmlFile, RULES_FILE],
+    [withApplicationAttributes, { 'android:dataExtractionRules': '@xml/data_extraction_rules' }],
+  ]);
 };
-
-function withRulesAttribute(config) {
-  return withAndroidManifest(config, (modConfig) => {
-    const application = AndroidConfig.Manifest.getMainApplicationOrThrow(modConfig.modResults);
-    application.$['android:dataExtractionRules'] = '@xml/data_extraction_rules';
-    return modConfig;
-  });
-}

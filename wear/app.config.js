@@ -29,6 +29,7 @@ module.exports = {
     '../plugins/withDataExtractionRules',
     '../plugins/withOfflineRelease',
     '../plugins/withoutRemoteNotifications',
+    '../plugins/withoutRightToLeft',
     '../plugins/withStorageCapacity',
     [
       'expo-notifications',

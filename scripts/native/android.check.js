@@ -23,6 +23,10 @@ describe.each(APPS)('%s project', (app) => {
     expect(getGradleValue(app, 'applicationId')).toBe('app.callstamp');
   });
 
+  test('does not mirror its layout for a right-to-left system language', () => {
+    expect(projects[app].applicationAttributes['android:supportsRtl']).toBe('false');
+  });
+
   test('disables backup', () => {
     expect(projects[app].applicationAttributes['android:allowBackup']).toBe('false');
   });

@@ -45,6 +45,14 @@ describe('phone target', () => {
     });
   });
 
+  test('adopts the scene life cycle, which the iOS 27 SDK requires at launch', () => {
+    const { UISceneConfigurations } = readPlist('Info.plist').UIApplicationSceneManifest;
+
+    expect(UISceneConfigurations.UIWindowSceneSessionRoleApplication).toMatchObject([
+      { UISceneDelegateClassName: 'EXExpoAppSceneDelegate' },
+    ]);
+  });
+
   test('declares no background mode', () => {
     expect(readPlist('Info.plist').UIBackgroundModes).toBeUndefined();
   });
