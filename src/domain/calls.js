@@ -41,7 +41,8 @@ export function getCallBounds(call, nowMs) {
 /** Returns the ended record. After a clock change, endedAt still follows the start and events. */
 export function endCall(record, nowMs) {
   const { call, events } = record;
-  const endedAtMs = Math.max(nowMs, Date.parse(call.startedAt), ...getEnteredTimesMs(events));
+  const lastEventAt = getTimeline(events).at(-1)?.occurredAt ?? call.startedAt;
+  const endedAtMs = Math.max(nowMs, Date.parse(call.startedAt), Date.parse(lastEventAt));
   return { ...record, call: { ...call, status: 'ended', endedAt: toIsoString(endedAtMs) } };
 }
 

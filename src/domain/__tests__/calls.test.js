@@ -18,8 +18,11 @@ test('endedAt equals startedAt when the clock has moved before the start', () =>
   expect(call.endedAt).toBe(call.startedAt);
 });
 
-test('endedAt contains the last event when the clock has moved back', () => {
-  const { call } = endCall(createActiveRecord([createTestEvent('a', 90)]), getTimeMs(30));
+test.each([
+  ['button event', {}],
+  ['cycleEnd', { type: 'cpr', action: 'cycleEnd' }],
+])('endedAt contains the last %s when the clock has moved back', (_name, fields) => {
+  const { call } = endCall(createActiveRecord([createTestEvent('a', 90, fields)]), getTimeMs(30));
 
   expect(call.endedAt).toBe(toIsoString(getTimeMs(90)));
 });
