@@ -11,7 +11,7 @@ import SheetHost from './SheetHost';
  * screen readers. They are plain views, because iOS does not present a second sibling Modal.
  */
 export default function OverlayLayers({ children }) {
-  const hasOpenSheet = useOverlayStore(({ sheet }) => sheet !== null && !sheet.isClosing);
+  const openSheet = useOverlayStore(({ sheet }) => (sheet?.isClosing ? null : sheet));
   const dialog = useOverlayStore((state) => state.dialog);
   const closeDialog = useOverlayStore((state) => state.closeDialog);
   const hasSaveError = useLifecycleStore((state) => state.hasSaveError);
@@ -19,12 +19,12 @@ export default function OverlayLayers({ children }) {
   return (
     <Layer isCovered={hasSaveError}>
       <Layer isCovered={dialog !== null}>
-        <Layer isCovered={hasOpenSheet}>{children}</Layer>
+        <Layer isCovered={openSheet !== null}>{children}</Layer>
         <SheetHost />
       </Layer>
       {dialog && <ConfirmationDialog {...dialog} onClose={closeDialog} />}
       <MessageHost />
-      <DoubleTapBlocker />
+      <DoubleTapBlocker topOverlay={hasSaveError ? 'saveError' : (dialog ?? openSheet)} />
     </Layer>
   );
 }

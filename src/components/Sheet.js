@@ -66,7 +66,6 @@ export default function Sheet({
       label={title}
       canDragToClose={!isDirty}
       onBackdropPress={closesOnBackdrop ? closeSheet : Keyboard.dismiss}
-      onClose={closeSheet}
     >
       <View style={styles.section}>
         <HeaderRow leading={leading} title={title} subtitle={subtitle} actions={actions}>
@@ -74,6 +73,8 @@ export default function Sheet({
         </HeaderRow>
       </View>
       <ScrollView
+        // Each pane starts at the top.
+        key={title}
         keyboardShouldPersistTaps="handled"
         alwaysBounceVertical={false}
         style={styles.body}

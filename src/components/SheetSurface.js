@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BORDER_WIDTH, MAX_CONTENT_WIDTH, RADIUS, SPACING } from '../constants';
 import useFrame from '../hooks/useFrame';
 import useKeyboardHeight from '../hooks/useKeyboardHeight';
+import { useStores } from '../hooks/useStores';
 import useStyleSheet from '../hooks/useStyleSheet';
 import { SHEET_ANIMATION_MS, SheetContext } from './sheetContext';
 
@@ -14,16 +15,12 @@ const ANIMATION_CONFIG = { duration: SHEET_ANIMATION_MS };
 const HANDLE_HEIGHT = 18;
 
 /** The backdrop and the sliding panel of a Sheet, sized to fit above the keyboard. */
-export default function SheetSurface({
-  label,
-  canDragToClose,
-  onBackdropPress,
-  onClose,
-  children,
-}) {
+export default function SheetSurface({ label, canDragToClose, onBackdropPress, children }) {
   const styles = useStyleSheet(createStyles);
   const insets = useSafeAreaInsets();
-  const { isClosing } = useContext(SheetContext);
+  const { overlays } = useStores();
+  const sheet = useContext(SheetContext);
+  const { isClosing } = sheet;
   const sheetRef = useRef(null);
   const maxHeight = useFrame().height - insets.top - HANDLE_HEIGHT - useKeyboardHeight();
   const paddingBottom = Math.max(insets.bottom, SPACING.small);
@@ -37,6 +34,12 @@ export default function SheetSurface({
     Keyboard.dismiss();
     sheetRef.current.forceClose();
   }, [isClosing]);
+
+  // The animation can report its end after another sheet has replaced this one.
+  function closeIfCurrent() {
+    const { sheet: currentSheet, closeSheet } = overlays.getState();
+    if (currentSheet === sheet && !isClosing) closeSheet();
+  }
 
   return (
     <>
@@ -61,7 +64,7 @@ export default function SheetSurface({
           keyboardBlurBehavior="restore"
           backgroundComponent={SheetBackground}
           handleComponent={SheetHandle}
-          onClose={onClose}
+          onClose={closeIfCurrent}
         >
           <BottomSheetView style={[styles.content, { maxHeight, paddingBottom }]}>
             {children}

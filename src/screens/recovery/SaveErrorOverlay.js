@@ -1,9 +1,7 @@
-import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button, Dialog, ErrorText, Notice } from '../../components';
 import { SPACING, TARGET_SIZE } from '../../constants';
-import { DOUBLE_TAP_INTERVAL_MS } from '../../domain/limits';
 import { useLifecycleStore } from '../../hooks/useStores';
 import { MESSAGES } from '../../i18n';
 import CprCountdown from '../cpr/CprCountdown';
@@ -12,20 +10,7 @@ import CprCountdown from '../cpr/CprCountdown';
 export default function SaveErrorOverlay() {
   const failureCount = useLifecycleStore((state) => state.saveFailureCount);
   const retrySave = useLifecycleStore((state) => state.retrySave);
-  const [isTapGuarded, setIsTapGuarded] = useState(false);
-  const hasFailed = failureCount > 0;
-  if (hasFailed && !isTapGuarded) setIsTapGuarded(true);
-
-  useEffect(() => {
-    if (hasFailed || !isTapGuarded) return undefined;
-    const timer = setTimeout(() => setIsTapGuarded(false), DOUBLE_TAP_INTERVAL_MS);
-    return () => clearTimeout(timer);
-  }, [hasFailed, isTapGuarded]);
-
-  // Retry covers event buttons, so the second touch of a double tap would log a wrong event.
-  if (!hasFailed) {
-    return isTapGuarded && <View collapsable={false} style={StyleSheet.absoluteFill} />;
-  }
+  if (failureCount === 0) return null;
 
   const { saveError, retry, formatRetryFailure } = MESSAGES.recovery;
   return (
