@@ -14,23 +14,37 @@ const SEVERITY_ICONS = {
   error: { name: 'alert-circle', color: 'inverseWarning' },
 };
 
-/** A brief message with an optional action. With `detail`, each of its two lines is truncated. */
-export default function Snackbar({ severity, title, detail, actionLabel, onAction, style }) {
+/**
+ * A brief message with an optional action. With `detail`, the title is truncated to one line;
+ * `value`, which follows it, never is.
+ */
+export default function Snackbar({ severity, title, value, detail, actionLabel, onAction, style }) {
   const styles = useStyleSheet(createStyles);
-  useAnnouncement(detail ? `${title}, ${detail}` : title);
+  useAnnouncement([title, value, detail].filter(Boolean).join(', '));
 
   return (
     <FadeIn style={[styles.bar, style]}>
       <Icon size={22} {...SEVERITY_ICONS[severity]} />
       <View role="status" accessible style={styles.texts}>
-        <AppText
-          variant="control"
-          color="onInverseSurface"
-          numberOfLines={detail ? 1 : 0}
-          isFixedSlot
-        >
-          {title}
-        </AppText>
+        <View style={styles.titleRow}>
+          <AppText
+            variant="control"
+            color="onInverseSurface"
+            numberOfLines={detail ? 1 : 0}
+            isFixedSlot
+            style={styles.title}
+          >
+            {title}
+          </AppText>
+          {Boolean(value) && (
+            <AppText
+              variant="control"
+              color="onInverseSurface"
+              isFixedSlot
+              style={styles.value}
+            >{` ${value}`}</AppText>
+          )}
+        </View>
         {Boolean(detail) && (
           <AppText variant="caption" color="onInverseSurface" numberOfLines={1} isFixedSlot>
             {detail}
@@ -59,6 +73,9 @@ const createStyles = (palette) =>
       backgroundColor: palette.inverseSurface,
     },
     texts: { flex: 1, paddingHorizontal: SPACING.small, paddingVertical: 6 },
+    titleRow: { flexDirection: 'row' },
+    title: { flexShrink: 1 },
+    value: { maxWidth: '80%' },
     action: {
       alignSelf: 'stretch',
       justifyContent: 'center',

@@ -13,12 +13,14 @@ import useTimeFormat from '../../../hooks/useTimeFormat';
 import { formatError, MESSAGES } from '../../../i18n';
 import { selectActiveEvents } from '../../../store/selectors';
 import EventSheet from '../../eventEntry/EventSheet';
-import { formatEventTitle } from '../eventDisplay';
+import WatchNoticeStrip from '../../watch/WatchNoticeStrip';
+import { formatEventTitle, formatEventValue } from '../eventDisplay';
 
-/** Free text, beside the slot that is reserved for the Undo toast. */
+/** Free text, beside a slot for the Undo toast or, without one, a watch notice or a hint. */
 export default function CallFooter({ call, isEventsTab }) {
   const styles = useStyleSheet(createStyles);
   const { openSheet } = useOverlays();
+  const hint = isEventsTab ? <HoldHint /> : <LastEventHint />;
 
   function openFreeText(tapTimeMs) {
     openSheet(EventSheet, { target: { mode: 'log', callId: call.id, tapTimeMs } });
@@ -36,7 +38,9 @@ export default function CallFooter({ call, isEventsTab }) {
           {MESSAGES.eventEntry.freeText}
         </AppText>
       </Touchable>
-      <UndoToast call={call} fallback={isEventsTab ? <HoldHint /> : <LastEventHint />} />
+      <View style={styles.slot}>
+        <UndoToast call={call} fallback={<WatchNoticeStrip fallback={hint} />} />
+      </View>
     </View>
   );
 }
@@ -60,9 +64,15 @@ function UndoToast({ call, fallback }) {
   if (lastEntry?.event.callId !== call.id) return fallback;
 
   if (lastEntry.status === 'undone') {
-    const title = formatEventTitle(events, lastEntry.event);
-    const detail = MESSAGES.activeCall.removed;
-    return <Snackbar severity="info" title={title} detail={detail} style={styles.toast} />;
+    return (
+      <Snackbar
+        severity="info"
+        title={lastEntry.event.label}
+        value={formatEventValue(events, lastEntry.event)}
+        detail={MESSAGES.activeCall.removed}
+        style={styles.toast}
+      />
+    );
   }
 
   // The stored event, since joules or an edit may have changed it after the tap.
@@ -77,7 +87,8 @@ function UndoToast({ call, fallback }) {
   return (
     <Snackbar
       severity="success"
-      title={formatEventTitle(events, event)}
+      title={event.label}
+      value={formatEventValue(events, event)}
       detail={MESSAGES.activeCall.formatLogged(formatClockTime(event.occurredAt, timeFormat))}
       actionLabel={MESSAGES.activeCall.undo}
       onAction={undoEvent}
@@ -125,10 +136,9 @@ const createStyles = (palette) =>
       borderColor: palette.outline,
       backgroundColor: palette.surface,
     },
+    slot: { flex: 1, justifyContent: 'center' },
     toast: { flex: 1 },
     hint: {
-      flex: 1,
-      alignSelf: 'center',
       paddingLeft: SPACING.small,
       fontSize: 14,
       lineHeight: 18,
