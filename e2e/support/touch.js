@@ -8,8 +8,11 @@ async function getCenter(locator) {
   return { x: x + width / 2, y: y + height / 2 };
 }
 
-/** Touches the point `from`, holds for holdMs, moves to `to` if given, and releases. */
-async function performTouch(page, { from, to, holdMs = 0 }) {
+/**
+ * Touches the point `from` for holdMs, moves to `to` if given, and releases after dwellMs.
+ * A release while moving starts a fling, which consumes the next tap.
+ */
+async function performTouch(page, { from, to, holdMs = 0, dwellMs = 0 }) {
   const session = await page.context().newCDPSession(page);
   const dispatchTouch = (type, touchPoints) =>
     session.send('Input.dispatchTouchEvent', { type, touchPoints });
@@ -23,6 +26,7 @@ async function performTouch(page, { from, to, holdMs = 0 }) {
     await dispatchTouch('touchMove', [{ x, y }]);
     await page.waitForTimeout(MOVE_STEP_MS);
   }
+  await page.waitForTimeout(dwellMs);
   await dispatchTouch('touchEnd', []);
 }
 
