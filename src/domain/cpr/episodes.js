@@ -1,6 +1,6 @@
 import { getTimeline } from '../events';
 import { memoizeByReference } from '../memoize';
-import { isReplayInput } from './replay';
+import { isReplayInput, replayCprEvents } from './replay';
 import { applyCprEvent, createIdleSession, getCprStatus, isArrestOngoing } from './session';
 
 /** In a witnessed arrest the rhythm and first shock are logged up to this long before compressions. */
@@ -59,6 +59,13 @@ export function isDuringArrest(record, timeMs) {
 /** Like isDuringArrest for an event of record, with equal times resolved by the order logged. */
 export function isArrestEvent(record, event) {
   return getArrestEventIds(record.events).has(event.id);
+}
+
+/** Returns whether the CPR events that were logged before event left CPR running or paused. */
+export function isLoggedDuringArrest({ call, events }, event) {
+  const earlierEvents = events.slice(0, events.indexOf(event));
+  const { session } = replayCprEvents(call.id, earlierEvents, Date.parse(event.loggedAt));
+  return isArrestOngoing(session);
 }
 
 function createEpisode(range, untilMs) {

@@ -1,4 +1,4 @@
-import { isArrestEvent } from '../cpr/episodes';
+import { isArrestEvent, isLoggedDuringArrest } from '../cpr/episodes';
 import { isArrestOngoing } from '../cpr/session';
 import { getTimeline } from '../events';
 import { isDoseEvent, isRateKind } from './drafts';
@@ -21,7 +21,7 @@ export function findPrefillSources(record, drugId, isArrest) {
       isDoseEvent(event) &&
       event.amount !== null &&
       !event.isPriorToCare &&
-      isArrestEvent(record, event) === isArrest,
+      matchesArrestState(record, event, isArrest),
   );
   const rateEvent = drugEvents.findLast((event) => isRateKind(event.kind));
   return { doseEvent: doseEvent ?? null, rateEvent: rateEvent ?? null };
@@ -40,4 +40,13 @@ export function findEarlierCallSources(records, drugId, isArrest) {
   }
 
   return { doseEvent: findNewestSource('doseEvent'), rateEvent: findNewestSource('rateEvent') };
+}
+
+/**
+ * A backdated start, ROSC or dose can move a push dose into an arrest, or the reverse. Such a dose
+ * matches neither value of isArrest. One with isAddedLater is classified by its time alone.
+ */
+function matchesArrestState(record, dose, isArrest) {
+  if (isArrestEvent(record, dose) !== isArrest) return false;
+  return dose.isAddedLater || isLoggedDuringArrest(record, dose) === isArrest;
 }

@@ -36,6 +36,19 @@ describe('findRepeatableDose', () => {
   });
 
   test.each([
+    ['a push dose that a backdated start', [pushDose, createCprEvent(0.5, 'start')]],
+    ['an arrest dose that a backdated ROSC', [cprStart, arrestDose, createCprEvent(2.5, 'rosc')]],
+  ])('skips %s has moved across the arrest boundary', (_, events) => {
+    expect(findRepeatableDose(createRecord(events), EPINEPHRINE.id)).toBeNull();
+  });
+
+  test('skips, after ROSC, an arrest dose that was backdated to before the start', () => {
+    const record = createRecord([cprStart, createDose(1.5, EPINEPHRINE, 1), rosc]);
+
+    expect(findRepeatableDose(record, EPINEPHRINE.id)).toBeNull();
+  });
+
+  test.each([
     ['was deleted', createDose(2, FENTANYL, 100, { deleted: true })],
     ['has no amount', createDose(2, FENTANYL, null)],
     ['has isPriorToCare', createDose(2, FENTANYL, 200, { isPriorToCare: true })],
@@ -58,4 +71,11 @@ test('amount and rate have separate prefill sources', () => {
   ]);
 
   expect(findPrefillSources(record, FENTANYL.id, false)).toEqual({ doseEvent, rateEvent });
+});
+
+test('an arrest dose that was added after ROSC prefills the next missed arrest dose', () => {
+  const doseEvent = createDose(3, EPINEPHRINE, 1, { isAddedLater: true });
+  const record = createRecord([createCprEvent(2, 'start'), createCprEvent(5, 'rosc'), doseEvent]);
+
+  expect(findPrefillSources(record, EPINEPHRINE.id, true).doseEvent).toBe(doseEvent);
 });
