@@ -6,9 +6,13 @@ import { isArrestEvent } from './episodes';
 export function getCprOverview(record, epinephrineDrugId) {
   const timeline = getTimeline(record.events);
   const shocks = timeline.filter((event) => event.action === 'shock');
-  // A push dose outside an arrest must not read as the last arrest dose.
+  // Neither a push dose outside an arrest nor a dose with isPriorToCare, whose occurredAt is
+  // usually the time of its entry, may read as the last arrest dose.
   const epinephrineDoses = timeline.filter(
-    (event) => isEpinephrineDose(event, epinephrineDrugId) && isArrestEvent(record, event),
+    (event) =>
+      isEpinephrineDose(event, epinephrineDrugId) &&
+      !event.isPriorToCare &&
+      isArrestEvent(record, event),
   );
   return {
     shockCount: shocks.length,
