@@ -14,11 +14,13 @@ import { validateTimeInBounds } from './timeInput';
  * one of its sequence, so that it still takes effect after the device clock has moved back.
  */
 export function getLiveEventTimeMs(events, draft, { tapTimeMs, nowMs }) {
-  // A cycle that ended while a picker was open must not move the tap that opened it.
-  const isPastCycleEnd = (event) =>
-    event.action === 'cycleEnd' && Date.parse(event.occurredAt) <= nowMs;
+  // A cycleEnd or a watch event can occur while a picker is open. Neither a cycleEnd nor a rhythm
+  // changes the timer's state, so their order does not require moving the tap.
+  const isOrderIrrelevant = (event) =>
+    (event.action === 'cycleEnd' || draft.action === 'rhythm') &&
+    Date.parse(event.occurredAt) <= nowMs;
   const previousEvent = getTimeline(events).findLast(
-    (event) => isSameSequence(event, draft) && !isPastCycleEnd(event),
+    (event) => isSameSequence(event, draft) && !isOrderIrrelevant(event),
   );
   return previousEvent ? Math.max(tapTimeMs, Date.parse(previousEvent.occurredAt)) : tapTimeMs;
 }

@@ -21,6 +21,16 @@ describe('appendEvent on a full call', () => {
 
     expect(appendEvent(record, event).value.events.at(-1)).toBe(event);
   });
+
+  test('the stop of a running infusion is accepted', () => {
+    const fields = { type: 'medication', drugId: 'propofol' };
+    const start = createTestEvent('start', 1900, { ...fields, kind: 'infusionStart' });
+    const stop = createTestEvent('stop', 2000, { ...fields, kind: 'infusionStop' });
+
+    const result = appendEvent({ ...record, events: [...record.events, start] }, stop);
+
+    expect(result.value.events.at(-1)).toBe(stop);
+  });
 });
 
 describe('getLiveEventTimeMs after the clock has moved back', () => {
@@ -48,6 +58,13 @@ test('a cycle that ends between a tap and its confirmation does not move the tap
   const times = { tapTimeMs: getTimeMs(117), nowMs: getTimeMs(123) };
 
   expect(getLiveEventTimeMs(events, { type: 'cpr', action: 'stop' }, times)).toBe(getTimeMs(117));
+});
+
+test('a watch shock during the rhythm picker does not move the tap time', () => {
+  const events = [createTestEvent('shock', 103, { type: 'cpr', action: 'shock' })];
+  const times = { tapTimeMs: getTimeMs(100), nowMs: getTimeMs(106) };
+
+  expect(getLiveEventTimeMs(events, { type: 'cpr', action: 'rhythm' }, times)).toBe(getTimeMs(100));
 });
 
 describe('editEvent on a documented event', () => {
