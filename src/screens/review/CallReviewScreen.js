@@ -1,4 +1,5 @@
-import { useEffect } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { ScreenContainer, ScreenHeader } from '../../components';
@@ -13,9 +14,12 @@ export default function CallReviewScreen({ navigation, route }) {
   const palette = usePalette();
   const { record, status, retryOpen } = useOpenedCall(callId);
 
-  useEffect(() => {
-    if (status === 'deleted') navigation.goBack();
-  }, [navigation, status]);
+  // goBack closes the top screen, so a covered review waits until it has the focus.
+  useFocusEffect(
+    useCallback(() => {
+      if (status === 'removed') navigation.goBack();
+    }, [navigation, status]),
+  );
 
   if (status === 'open') return <CallReview key={callId} record={record} />;
 

@@ -2,7 +2,10 @@ import { useEffect, useState } from 'react';
 
 import { useCallStore, useStores } from '../../../hooks/useStores';
 
-/** Keeps the call open while mounted. `status` is 'loading', 'open', 'unreadable' or 'deleted'. */
+/**
+ * Keeps the call open while mounted. `status` is 'loading', 'open', 'unreadable', or 'removed'
+ * after a deletion or a merge into another call.
+ */
 export default function useOpenedCall(callId) {
   const { calls } = useStores();
   const record = useCallStore((state) => state.records[callId]);
@@ -22,9 +25,9 @@ export default function useOpenedCall(callId) {
   }, [calls, callId, retryCount]);
 
   function getStatus() {
-    if (record) return 'open';
+    if (record) return record.call.mergedIntoCallId ? 'removed' : 'open';
     if (outcome?.callId !== callId) return 'loading';
-    return outcome.error ? 'unreadable' : 'deleted';
+    return outcome.error ? 'unreadable' : 'removed';
   }
 
   function retryOpen() {
