@@ -15,7 +15,7 @@ import SheetSurface from './SheetSurface';
  * `footer` stay in view.
  * - `headerContent` replaces the visible title; `onDelete` adds a delete button named `deleteLabel`.
  * - `onBack` marks a nested pane: it adds Back and takes Android's back action.
- * - `isDirty` protects input: dragging does not close the sheet, and Android's back asks first.
+ * - `isDirty` protects input: dragging does not close the sheet; Close and Android's back ask first.
  * - The backdrop only dismisses the keyboard, unless `closesOnBackdrop`.
  */
 export default function Sheet({
@@ -47,7 +47,8 @@ export default function Sheet({
     });
   }
 
-  useBackHandler(onBack ?? (isDirty ? confirmDiscard : closeSheet));
+  const requestClose = isDirty ? confirmDiscard : closeSheet;
+  useBackHandler(onBack ?? requestClose);
 
   const leading = onBack ? (
     <IconButton icon="chevron-back" label={MESSAGES.common.back} onPress={() => onBack()} />
@@ -57,7 +58,7 @@ export default function Sheet({
   const actions = (
     <>
       {onDelete && <IconButton icon="trash-outline" label={deleteLabel} onPress={onDelete} />}
-      <IconButton icon="close" label={MESSAGES.common.close} onPress={closeSheet} />
+      <IconButton icon="close" label={MESSAGES.common.close} onPress={requestClose} />
     </>
   );
 
