@@ -4,19 +4,20 @@ import { AppText, Button, Logo, ScreenContainer } from '../../components';
 import { SPACING } from '../../constants';
 import { toIsoString } from '../../domain/time';
 import useFrame from '../../hooks/useFrame';
-import { useConfigStore, usePermissionStore } from '../../hooks/useStores';
+import { useCallStore, useConfigStore, usePermissionStore } from '../../hooks/useStores';
 import { MESSAGES } from '../../i18n';
 import DisclaimerStatements from './components/DisclaimerStatements';
 
 export default function DisclaimerScreen() {
   const { isCompact } = useFrame();
+  const hasActiveCall = useCallStore((state) => state.activeCallId !== null);
   const updateSettings = useConfigStore((state) => state.updateSettings);
   const promptPermission = usePermissionStore((state) => state.promptNotificationPermission);
 
-  // The system prompt appears now, so that it never interrupts a call.
+  // The system prompt must never interrupt a call, which the watch can have started already.
   function acceptDisclaimer(tapTimeMs) {
     updateSettings({ disclaimerAcceptedAt: toIsoString(tapTimeMs) });
-    promptPermission();
+    if (!hasActiveCall) promptPermission();
   }
 
   return (

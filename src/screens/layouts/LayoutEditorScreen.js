@@ -1,6 +1,9 @@
 import { useCallback } from 'react';
+import { StyleSheet } from 'react-native';
+import Animated, { useAnimatedRef } from 'react-native-reanimated';
 
 import {
+  AppText,
   Button,
   EmptyState,
   IconButton,
@@ -8,6 +11,7 @@ import {
   ScreenContainer,
   ScreenHeader,
 } from '../../components';
+import { SPACING } from '../../constants';
 import { findButtonLimitError } from '../../domain/layouts/buttons';
 import { findLayout } from '../../domain/layouts/layouts';
 import useOverlays from '../../hooks/useOverlays';
@@ -19,6 +23,7 @@ import CommonButtonsSheet from './components/CommonButtonsSheet';
 import SortableButtonGrid from './components/SortableButtonGrid';
 import useLayoutButtons from './hooks/useLayoutButtons';
 import useLayoutCommands from './hooks/useLayoutCommands';
+import useScrollToAddedButtons from './hooks/useScrollToAddedButtons';
 
 export default function LayoutEditorScreen({ navigation, route }) {
   const layout = useConfigStore((state) => findLayout(state, route.params.layoutId));
@@ -32,9 +37,12 @@ function LayoutEditor({ layout, onDeleted }) {
   const { common, layouts } = MESSAGES;
   const { openSheet } = useOverlays();
   const { openLayoutMenu, activateLayout } = useLayoutCommands({ onDeleted });
+  const scrollViewRef = useAnimatedRef();
   const buttons = useLayoutButtons(layout);
   const watchButtonCount = buttons.filter((button) => button.showOnWatch).length;
   const isBlank = buttons.length === 0;
+
+  useScrollToAddedButtons(scrollViewRef, buttons.length);
 
   const editButton = useCallback(
     (button) => openSheet(ButtonEditorSheet, { layout, button }),
@@ -59,32 +67,39 @@ function LayoutEditor({ layout, onDeleted }) {
     <ScreenContainer
       header={header}
       footer={<AddButtonActions layout={layout} layoutButtons={buttons} />}
-      isScrollable={isBlank}
     >
-      {!layout.isActive && (
-        <Notice
-          text={layouts.inactiveNotice}
-          actionLabel={layouts.activate}
-          onAction={() => activateLayout(layout)}
-        />
-      )}
-      <ColumnsField layout={layout} />
-      {isBlank ? (
-        <EmptyState
-          icon="grid-outline"
-          tone="blue"
-          title={layouts.emptyTitle}
-          message={layouts.emptyMessage}
-        />
-      ) : (
-        // The key discards the tile height that was measured for another column count.
-        <SortableButtonGrid
-          key={layout.columns}
-          buttons={buttons}
-          columns={layout.columns}
-          onEdit={editButton}
-        />
-      )}
+      <Animated.ScrollView
+        ref={scrollViewRef}
+        style={styles.scrollView}
+        contentContainerStyle={styles.content}
+      >
+        {!layout.isActive && (
+          <Notice
+            text={layouts.inactiveNotice}
+            actionLabel={layouts.activate}
+            onAction={() => activateLayout(layout)}
+          />
+        )}
+        <ColumnsField layout={layout} />
+        {!isBlank && <AppText color="onSurfaceVariant">{layouts.gridHint}</AppText>}
+        {isBlank ? (
+          <EmptyState
+            icon="grid-outline"
+            tone="blue"
+            title={layouts.emptyTitle}
+            message={layouts.emptyMessage}
+          />
+        ) : (
+          // The key discards the tile height that was measured for another column count.
+          <SortableButtonGrid
+            key={layout.columns}
+            buttons={buttons}
+            columns={layout.columns}
+            scrollViewRef={scrollViewRef}
+            onEdit={editButton}
+          />
+        )}
+      </Animated.ScrollView>
     </ScreenContainer>
   );
 }
@@ -114,3 +129,14 @@ function AddButtonActions({ layout, layoutButtons }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  // The scroll view spans the page padding, so that it does not clip a tile enlarged by a drag.
+  scrollView: { marginHorizontal: -SPACING.page },
+  content: {
+    flexGrow: 1,
+    gap: SPACING.medium,
+    paddingHorizontal: SPACING.page,
+    paddingBottom: SPACING.small,
+  },
+});

@@ -51,3 +51,12 @@ test('notification permission is requested when the disclaimer is accepted', asy
 
   expect(services.notifications.promptCount).toBe(1);
 });
+
+test('notification permission is not requested during a call', async () => {
+  const settings = { disclaimerAcceptedAt: null };
+  const { user, services } = await renderApp({ settings, hasActiveCall: true });
+
+  await user.press(getButton('I understand'));
+
+  expect(services.notifications.promptCount).toBe(0);
+});

@@ -154,6 +154,14 @@ describe('an unreadable call', () => {
     expect(getTexts(/^Flight|^Unreadable/)).toEqual(['Unreadable call', 'Flight 2']);
   });
 
+  test('has a generic title in its delete confirmation', async () => {
+    await renderWithCorruptCall();
+
+    requestDeletion(/^Unreadable call/);
+
+    expect(screen.getByRole('heading', { name: 'Delete this call?' })).toBeOnTheScreen();
+  });
+
   test('can be deleted', async () => {
     const { user, readStoredRecords } = await renderWithCorruptCall();
     requestDeletion(/^Unreadable call/);

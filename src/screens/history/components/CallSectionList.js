@@ -10,7 +10,7 @@ import CallRow from './CallRow';
 import DeletableCallRow from './DeletableCallRow';
 
 const INITIAL_ROW_COUNT = 12;
-const MOUNTED_VIEWPORT_COUNT = 5;
+const MOUNTED_VIEWPORT_COUNT = 3;
 
 /** A virtualized list of `entries`, with one card a month. A new `query` scrolls to the top. */
 export default memo(function CallSectionList({ entries, query }) {
@@ -20,7 +20,7 @@ export default memo(function CallSectionList({ entries, query }) {
   const lastSwipedRowRef = useRef(null);
 
   useEffect(() => {
-    listRef.current.getScrollResponder().scrollTo({ y: 0, animated: false });
+    listRef.current.getScrollResponder()?.scrollTo({ y: 0, animated: false });
   }, [query]);
 
   const closeOtherRow = useCallback((swipeableRef) => {

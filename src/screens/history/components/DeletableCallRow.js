@@ -13,6 +13,9 @@ const ACCESSIBILITY_ACTIONS = [{ name: 'delete', label: MESSAGES.history.deleteC
 // Leaves the left edge to the navigator's swipe-back gesture.
 const SWIPE_HIT_SLOP = { left: -40 };
 
+// Neither the release of a swipe nor the tap that closes a swiped row opens the call.
+const ignorePress = () => {};
+
 /** A CallRow that reveals Delete when swiped. onSwipeStart receives the row's Swipeable ref. */
 export default function DeletableCallRow({ entry, onSwipeStart }) {
   const styles = useStyleSheet(createStyles);
@@ -25,12 +28,8 @@ export default function DeletableCallRow({ entry, onSwipeStart }) {
     onSwipeStart(swipeableRef);
   }
 
-  function closeRow() {
-    swipeableRef.current.close();
-  }
-
   function requestDeletion() {
-    closeRow();
+    swipeableRef.current.close();
     confirmDeleteCall(entry);
   }
 
@@ -64,7 +63,7 @@ export default function DeletableCallRow({ entry, onSwipeStart }) {
         entry={entry}
         accessibilityActions={ACCESSIBILITY_ACTIONS}
         onAccessibilityAction={() => confirmDeleteCall(entry)}
-        {...(isSwiped && { onPress: closeRow })}
+        {...(isSwiped && { onPress: ignorePress })}
       />
     </Swipeable>
   );

@@ -12,7 +12,7 @@ export default function useConfirmDeleteCall() {
 
     showDialog({
       icon: 'trash-outline',
-      title: label ? history.formatDeleteTitle(label) : recovery.unreadableCall.deleteTitle,
+      title: label ? history.formatDeleteTitle(label) : recovery.unreadableCall.deletion.title,
       message: history.deleteMessage,
       notice: undocumentedCount > 0 ? history.formatUndocumentedWarning(undocumentedCount) : null,
       noticeIcon: 'document-text-outline',

@@ -1,9 +1,7 @@
 import { useCallback, useState } from 'react';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
-import Animated, { useAnimatedRef } from 'react-native-reanimated';
+import { AccessibilityInfo } from 'react-native';
 import Sortable from 'react-native-sortables';
 
-import { AppText } from '../../../components';
 import { SPACING } from '../../../constants';
 import useServices from '../../../hooks/useServices';
 import { useConfigStore } from '../../../hooks/useStores';
@@ -14,11 +12,13 @@ import SortableTile from './SortableTile';
 // A gloved finger drifts further during the hold than the library's default of 5 allows.
 const HOLD_DRIFT_TOLERANCE = 10;
 
-/** The scrolling grid of a layout's `buttons`. A tap calls onEdit(button); a drag reorders. */
-export default function SortableButtonGrid({ buttons, columns, onEdit }) {
+/**
+ * The grid of a layout's `buttons`. A tap calls onEdit(button). A drag reorders, and near an edge
+ * scrolls the view of scrollViewRef, an animated ref.
+ */
+export default function SortableButtonGrid({ buttons, columns, scrollViewRef, onEdit }) {
   const { haptics } = useServices();
   const moveButton = useConfigStore((state) => state.moveButton);
-  const scrollViewRef = useAnimatedRef();
   const buttonCount = buttons.length;
 
   // Sortable.Grid does not stretch its items, so every tile takes the height of the tallest.
@@ -53,31 +53,18 @@ export default function SortableButtonGrid({ buttons, columns, onEdit }) {
   );
 
   return (
-    <Animated.ScrollView
-      ref={scrollViewRef}
-      style={styles.scrollView}
-      contentContainerStyle={styles.content}
-    >
-      <AppText color="onSurfaceVariant">{MESSAGES.layouts.gridHint}</AppText>
-      <Sortable.Grid
-        data={buttons}
-        renderItem={renderTile}
-        columns={columns}
-        columnGap={SPACING.small}
-        rowGap={SPACING.small}
-        scrollableRef={scrollViewRef}
-        dragActivationFailOffset={HOLD_DRIFT_TOLERANCE}
-        activeItemScale={1.08}
-        inactiveItemOpacity={0.7}
-        onDragStart={() => runBestEffort(() => haptics.confirmTap())}
-        onDragEnd={({ key, toIndex }) => moveButton(key, toIndex)}
-      />
-    </Animated.ScrollView>
+    <Sortable.Grid
+      data={buttons}
+      renderItem={renderTile}
+      columns={columns}
+      columnGap={SPACING.small}
+      rowGap={SPACING.small}
+      scrollableRef={scrollViewRef}
+      dragActivationFailOffset={HOLD_DRIFT_TOLERANCE}
+      activeItemScale={1.08}
+      inactiveItemOpacity={0.7}
+      onDragStart={() => runBestEffort(() => haptics.confirmTap())}
+      onDragEnd={({ key, toIndex }) => moveButton(key, toIndex)}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  // The scroll view spans the page padding, so that it does not clip an enlarged tile.
-  scrollView: { marginHorizontal: -SPACING.page },
-  content: { gap: SPACING.small, paddingHorizontal: SPACING.page, paddingBottom: SPACING.small },
-});
