@@ -1,6 +1,9 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 
 import { renderActiveCall, renderApp } from '../../../../dev/testing/renderApp';
+import { createTestEvent } from '../../../domain/__tests__/recordFixtures';
+import { LIMITS } from '../../../domain/limits';
+import { accept } from '../../../domain/result';
 
 const buttons = ['Intubation', 'IO access'];
 const getButton = (name) => screen.getByRole('button', { name });
@@ -97,4 +100,43 @@ test('a blank layout points to Layouts', async () => {
   await renderActiveCall();
 
   expect(screen.getByText('Add your first button in Layouts.')).toBeVisible();
+});
+
+test('the grid follows a layout that is activated during the call', async () => {
+  function arrange({ config }) {
+    const { addLayout, addButtons, activateLayout } = config.getState();
+    const layoutId = addLayout('Transfer').value.id;
+    addButtons(layoutId, [{ label: 'Vent change' }]);
+    activateLayout(layoutId);
+  }
+
+  await renderActiveCall({ buttons, arrange });
+
+  expect(getButton('Vent change')).toBeOnTheScreen();
+});
+
+test('a button of the CPR category does not start the timer', async () => {
+  const cprButton = { label: 'Mechanical CPR', category: 'cpr' };
+  const { user, readStoredRecords } = await renderActiveCall({ buttons: [cprButton] });
+
+  await user.press(getButton('Mechanical CPR'));
+
+  expect(await readStoredRecords()).toMatchObject([
+    { events: [{ type: 'button', category: 'cpr' }], cprSession: { state: 'idle' } },
+  ]);
+});
+
+test('a tap in a full call names the event limit', async () => {
+  function arrange({ calls }) {
+    const { activeCallId, updateRecord } = calls.getState();
+    const events = Array.from({ length: LIMITS.eventsPerCall }, (_, index) =>
+      createTestEvent(`event-${index}`, 0),
+    );
+    updateRecord(activeCallId, (record) => accept({ ...record, events }));
+  }
+  const { user } = await renderActiveCall({ buttons, arrange });
+
+  await user.press(getButton('Intubation'));
+
+  expect(screen.getByText(/^Not logged: a call holds 1,500 events/)).toBeOnTheScreen();
 });

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { renderActiveCall } from '../../../../dev/testing/renderApp';
+import { renderActiveCall, renderApp } from '../../../../dev/testing/renderApp';
 
 const getButton = (name) => screen.getByRole('button', { name });
 
@@ -60,4 +60,18 @@ test('after Undo the toast does not offer to undo an older event', async () => {
   await user.press(getButton('Undo'));
 
   expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
+});
+
+test('Undo removes the tapped event, not a cycleEnd that followed it', async () => {
+  const { user, advanceTime, readStoredEvents } = await renderApp({
+    settings: { cycleSeconds: 30 },
+  });
+  await user.press(getButton(/^Cardiac arrest/));
+  await advanceTime(28000);
+  await user.press(getButton('Shock'));
+  await advanceTime(3000);
+
+  await user.press(getButton('Undo'));
+
+  expect(await readStoredEvents()).toMatchObject([{ action: 'start' }, { action: 'cycleEnd' }]);
 });

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { UNDO_TIMEOUT_MS } from '../../../domain/limits';
 import { renderAppWithWatch } from './renderAppWithWatch';
 
 const NOTICE_TITLE = 'The watch is in a separate call';
@@ -26,6 +27,17 @@ test('the notice does not block logging', async () => {
   await pressButtons(/^Intubation/);
 
   expect((await readStoredRecords())[0].events).toMatchObject([{ source: 'phone' }]);
+});
+
+test('the notice is available on the Events tab during CPR', async () => {
+  const { pressButtons, user, advanceTime } = await renderParallelCalls();
+  await user.press(screen.getByRole('tab', { name: 'CPR' }));
+  await pressButtons('Start CPR');
+
+  await user.press(screen.getByRole('tab', { name: 'Events' }));
+  await advanceTime(UNDO_TIMEOUT_MS);
+
+  expect(screen.getByRole('button', { name: NOTICE_TITLE })).toBeOnTheScreen();
 });
 
 test('Same patient moves the events of the watch into the call of the phone', async () => {

@@ -31,6 +31,7 @@ export async function renderAppWithWatch(options) {
     startWatchCall: () => runStep(() => getState().startCall(clock.getNowMs())),
     tapWatchButton: (button = getState().display.buttons[0]) =>
       runStep(() => getState().logButton(button, clock.getNowMs())),
+    undoWatchTap: () => runStep(() => getState().undoLastTap()),
     getWatchCallId: () => getState().display.call?.id ?? null,
 
     /** Presses each named button in turn. */
