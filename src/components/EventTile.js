@@ -7,7 +7,15 @@ import useFrame from '../hooks/useFrame';
 import usePalette from '../hooks/usePalette';
 import AppText from './AppText';
 import Icon from './Icon';
-import { getLabelFontSize, getTileMetrics, MIN_FONT_SIZE } from './tileMetrics';
+import {
+  getLabelFontSize,
+  getTileMetrics,
+  hyphenateLabel,
+  MIN_FONT_SIZE,
+  MIN_SIZE_LETTER_SPACING,
+} from './tileMetrics';
+
+const MIN_WIDE_TILE_WIDTH = 112;
 
 /**
  * The face of an EventButton in a grid of `columns`; the caller makes it pressable. Its lower
@@ -20,10 +28,13 @@ export default function EventTile({ button, columns, statusText, statusIcon }) {
   const tone = getToneName(button.color);
   const labelScale = Math.min(fontScale, MAX_FONT_SCALE.fixedSlot);
   const fontSize = getLabelFontSize(button.label, metrics, labelScale);
+  const isMinSize = fontSize === MIN_FONT_SIZE;
+  // A narrow tile has room for either the icon or a status with a count.
+  const hasIcon = !(metrics.width < MIN_WIDE_TILE_WIDTH && statusText?.length > 'HH:mm'.length);
   const labelStyle = {
     fontSize,
     lineHeight: Math.round(fontSize * 1.2),
-    letterSpacing: fontSize === MIN_FONT_SIZE ? -0.5 : 0,
+    letterSpacing: isMinSize ? MIN_SIZE_LETTER_SPACING : 0,
   };
 
   return (
@@ -32,7 +43,7 @@ export default function EventTile({ button, columns, statusText, statusIcon }) {
     >
       <View style={styles.labels}>
         <AppText variant="tile" allowFontScaling={false} style={[styles.shrinkable, labelStyle]}>
-          {button.label}
+          {isMinSize ? hyphenateLabel(button.label, metrics) : button.label}
         </AppText>
         {button.dosePreset && (
           <AppText variant="captionStrong" isFixedSlot style={styles.shrinkable}>
@@ -41,7 +52,7 @@ export default function EventTile({ button, columns, statusText, statusIcon }) {
         )}
       </View>
       <View style={styles.footer}>
-        <Icon name={CATEGORY_ICONS[button.category]} size={18} color={tone} />
+        {hasIcon && <Icon name={CATEGORY_ICONS[button.category]} size={18} color={tone} />}
         {statusIcon && <Icon name={statusIcon} size={18} color={tone} />}
         {Boolean(statusText) && (
           <AppText
@@ -50,7 +61,7 @@ export default function EventTile({ button, columns, statusText, statusIcon }) {
             numberOfLines={1}
             adjustsFontSizeToFit
             allowFontScaling={false}
-            style={styles.shrinkable}
+            style={styles.status}
           >
             {statusText}
           </AppText>
@@ -73,6 +84,7 @@ const styles = StyleSheet.create({
   },
   labels: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 5 },
   shrinkable: { flexShrink: 1, maxWidth: '100%' },
+  status: { flexShrink: 1, marginLeft: 'auto' },
   footer: {
     height: 18,
     flexDirection: 'row',

@@ -84,7 +84,7 @@ export default function Sheet({
         {children}
       </ScrollView>
       {Boolean(footer || error) && (
-        <View style={styles.section}>
+        <View style={[styles.section, gap > SPACING.small && styles.spacedFooter]}>
           <ErrorText text={error} />
           {footer}
         </View>
@@ -95,5 +95,6 @@ export default function Sheet({
 
 const styles = StyleSheet.create({
   section: { gap: SPACING.small, paddingHorizontal: SPACING.page },
+  spacedFooter: { paddingTop: SPACING.small },
   body: { flexGrow: 0, flexShrink: 1 },
 });

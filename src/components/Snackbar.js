@@ -15,8 +15,8 @@ const SEVERITY_ICONS = {
 };
 
 /**
- * A brief message with an optional action. With `detail`, the title is truncated to one line;
- * `value`, which follows it, never is.
+ * A brief message with an optional action. With `detail` it has at most three lines: `title`,
+ * `value` and `detail`, which yields its line to a long `value`.
  */
 export default function Snackbar({ severity, title, value, detail, actionLabel, onAction, style }) {
   const styles = useStyleSheet(createStyles);
@@ -26,28 +26,23 @@ export default function Snackbar({ severity, title, value, detail, actionLabel, 
     <FadeIn style={[styles.bar, style]}>
       <Icon size={22} {...SEVERITY_ICONS[severity]} />
       <View role="status" accessible style={styles.texts}>
-        <View style={styles.titleRow}>
-          <AppText
-            variant="control"
-            color="onInverseSurface"
-            numberOfLines={detail ? 1 : 0}
-            isFixedSlot
-            style={styles.title}
-          >
-            {title}
-          </AppText>
-          {Boolean(value) && (
-            <AppText
-              variant="control"
-              color="onInverseSurface"
-              isFixedSlot
-              style={styles.value}
-            >{` ${value}`}</AppText>
-          )}
-        </View>
+        <AppText
+          variant="control"
+          color="onInverseSurface"
+          numberOfLines={detail ? 1 : 0}
+          isFixedSlot
+        >
+          {title}
+        </AppText>
         {Boolean(detail) && (
-          <AppText variant="caption" color="onInverseSurface" numberOfLines={1} isFixedSlot>
-            {detail}
+          <AppText
+            variant="caption"
+            color="onInverseSurface"
+            numberOfLines={2}
+            isFixedSlot
+            style={styles.detail}
+          >
+            {value ? `${value}\n${detail}` : detail}
           </AppText>
         )}
       </View>
@@ -72,10 +67,8 @@ const createStyles = (palette) =>
       borderRadius: RADIUS.button,
       backgroundColor: palette.inverseSurface,
     },
-    texts: { flex: 1, paddingHorizontal: SPACING.small, paddingVertical: 6 },
-    titleRow: { flexDirection: 'row' },
-    title: { flexShrink: 1 },
-    value: { maxWidth: '80%' },
+    texts: { flex: 1, paddingHorizontal: SPACING.small, paddingVertical: SPACING.tiny },
+    detail: { lineHeight: 15 },
     action: {
       alignSelf: 'stretch',
       justifyContent: 'center',

@@ -48,7 +48,7 @@ export default function useEventForm(target) {
   function reportOutcome(savedValue) {
     if (mode === 'add') {
       const clockTime = formatClockTime(savedValue.occurredAt, timeFormat);
-      showMessage(MESSAGES.eventEntry.formatAdded(savedValue.label, clockTime));
+      showMessage(MESSAGES.eventEntry.formatAdded(savedValue.label, clockTime), 'success');
     } else if (mode === 'edit' && event.documented) {
       const editedEvent = savedValue.events.find(({ id }) => id === event.id);
       if (!editedEvent.documented) showMessage(MESSAGES.eventEntry.documentedCleared);

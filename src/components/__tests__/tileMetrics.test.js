@@ -1,4 +1,4 @@
-import { getLabelFontSize, getTileMetrics } from '../tileMetrics';
+import { getLabelFontSize, getTileMetrics, hyphenateLabel } from '../tileMetrics';
 
 const CONTENT_WIDTH = 332;
 
@@ -15,3 +15,12 @@ test.each([
     expect(getLabelFontSize(label, metrics, fontScale)).toBe(expectedSize);
   },
 );
+
+test.each([
+  { label: 'Needle decompression', columns: 4, expectedText: 'Needle decom-\npression' },
+  { label: 'Cricothyroidotomy', columns: 4, expectedText: 'Cricothy-\nroidotomy' },
+  { label: 'Cricothyroidotomy', columns: 2, expectedText: 'Cricothyroidotomy' },
+  { label: '1234567890123456', columns: 4, expectedText: '1234567890123456' },
+])('$label in $columns columns is set as $expectedText', ({ label, columns, expectedText }) => {
+  expect(hyphenateLabel(label, getTileMetrics(CONTENT_WIDTH, columns))).toBe(expectedText);
+});

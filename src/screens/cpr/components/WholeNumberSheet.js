@@ -63,7 +63,7 @@ export default function WholeNumberSheet({
           onChangeText={(text) => changeField(setFieldText(field, text))}
         />
       </View>
-      <Keypad onKeyPress={(key) => changeField(applyKey(field, key))} />
+      <Keypad isIntegerOnly onKeyPress={(key) => changeField(applyKey(field, key))} />
     </Sheet>
   );
 }

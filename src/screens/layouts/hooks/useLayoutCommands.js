@@ -65,7 +65,7 @@ export default function useLayoutCommands({ onDeleted } = {}) {
 
   function activateLayout(layout) {
     config.getState().activateLayout(layout.id);
-    showMessage(layouts.formatActivated(layout.name));
+    showMessage(layouts.formatActivated(layout.name), 'success');
   }
 
   function confirmDeletion(layout) {

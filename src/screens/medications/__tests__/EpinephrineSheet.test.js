@@ -60,3 +60,9 @@ test('logging another drug from the sheet does not replace the matched one', asy
 
   expect(screen.getByRole('button', { name: 'Epinephrine, change medication' })).toBeVisible();
 });
+
+test('an empty list does not report a failed search', async () => {
+  await openEpinephrine([]);
+
+  expect(screen.queryByText(/^No medication matches/)).toBeNull();
+});

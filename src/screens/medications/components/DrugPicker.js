@@ -95,7 +95,7 @@ export default function DrugPicker({
         icon="add"
         onSelect={addCommonDrug}
       />
-      {!hasMatches && (
+      {query !== '' && !hasMatches && (
         <View style={styles.noMatch}>
           <AppText color="onSurfaceVariant" isCentered>
             {messages.formatNoMatch(query)}

@@ -18,7 +18,7 @@ const KEY_NAMES = {
   backspace: MESSAGES.medications.sheet.backspace,
 };
 
-export default function Keypad({ onKeyPress }) {
+export default function Keypad({ isIntegerOnly = false, onKeyPress }) {
   const styles = useStyleSheet(createStyles);
   const { gap, keyHeight } = useEditorMetrics();
 
@@ -28,6 +28,7 @@ export default function Keypad({ onKeyPress }) {
         <Touchable
           key={key}
           aria-label={KEY_NAMES[key] ?? key}
+          disabled={isIntegerOnly && key === '.'}
           onPress={() => onKeyPress(key)}
           style={[styles.key, { height: keyHeight }]}
         >

@@ -18,7 +18,7 @@ export default function DeleteAllDataButton() {
       isDestructive: true,
       onConfirm() {
         deleteAllData();
-        showMessage(settings.allDataDeleted);
+        showMessage(settings.allDataDeleted, 'success');
       },
     });
   }

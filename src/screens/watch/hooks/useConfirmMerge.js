@@ -19,7 +19,7 @@ export default function useConfirmMerge(navigation) {
       closeSheet();
       // Active Call has nothing to show once its call is merged into an ended one.
       if (source.status === 'active') navigation.popTo(SCREEN_NAMES.home);
-      showMessage(merge.formatDone(target.label));
+      showMessage(merge.formatDone(target.label), 'success');
     }
 
     showDialog({
