@@ -1,4 +1,7 @@
-import { TextInput } from 'react-native';
+import { Appearance, TextInput } from 'react-native';
+
+// A page cannot override the browser's color scheme.
+Appearance.setColorScheme = () => {};
 
 // BottomSheetTextInput calls this on blur. react-native-web has it under its older name.
 TextInput.State.currentlyFocusedInput = TextInput.State.currentlyFocusedField;

@@ -7,10 +7,15 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 
-jest.mock('@gorhom/bottom-sheet', () => ({
-  __esModule: true,
-  ...jest.requireActual('@gorhom/bottom-sheet/mock'),
-}));
+jest.mock('@gorhom/bottom-sheet', () => {
+  const libraryMock = jest.requireActual('@gorhom/bottom-sheet/mock');
+  class OpeningBottomSheet extends libraryMock.default {
+    componentDidMount() {
+      this.props.animatedIndex.set(0);
+    }
+  }
+  return { __esModule: true, ...libraryMock, default: OpeningBottomSheet };
+});
 
 // The real component sets state when its font has loaded, after the test has moved on.
 jest.mock('@expo/vector-icons/Ionicons', () => 'Ionicons');

@@ -26,6 +26,7 @@ export default function AppText({
         isCentered && styles.centered,
         { color: resolveColor(palette, color) },
         style,
+        textProps.adjustsFontSizeToFit && styles.fitted,
       ]}
       {...textProps}
     />
@@ -36,4 +37,7 @@ const styles = StyleSheet.create({
   ...TYPOGRAPHY,
   text: { fontVariant: ['tabular-nums'] },
   centered: { textAlign: 'center' },
+  // A lineHeight does not shrink with the font. When pixel rounding makes the view shorter than it,
+  // no size fits and the text is drawn at the native minimum of 4.
+  fitted: { lineHeight: undefined, includeFontPadding: false },
 });

@@ -30,6 +30,8 @@ export default function ScreenContainer({
       {isScrollable ? (
         <ScrollView
           keyboardShouldPersistTaps="handled"
+          // On iOS, the bounce of content that fits would cancel a tap that slips.
+          alwaysBounceVertical={false}
           tabIndex={0}
           style={styles.filling}
           contentContainerStyle={[styles.column, styles.scrollContent, { gap }]}

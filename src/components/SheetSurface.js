@@ -41,12 +41,19 @@ export default function SheetSurface({ label, canDragToClose, onBackdropPress, c
     if (currentSheet === sheet && !isClosing) closeSheet();
   }
 
+  // BottomSheet can stay off screen when it mounts on a busy JavaScript thread
+  // (gorhom/react-native-bottom-sheet#2721). Its transparent backdrop must not then block the app.
+  function handleBackdropPress() {
+    if (animatedIndex.get() === -1) closeIfCurrent();
+    else onBackdropPress();
+  }
+
   return (
     <>
       <Animated.View
         testID="sheet-backdrop"
         onStartShouldSetResponder={() => true}
-        onResponderRelease={onBackdropPress}
+        onResponderRelease={handleBackdropPress}
         style={[StyleSheet.absoluteFill, styles.backdrop, fadeStyle]}
       />
       <View role="dialog" aria-modal aria-label={label} style={styles.column}>

@@ -4,7 +4,9 @@ const KEEP_AWAKE_TAG = 'activeCall';
 
 export function createKeepAwakeService() {
   return {
-    activate: () => activateKeepAwakeAsync(KEEP_AWAKE_TAG),
+    // Android sets the window flag only for a first tag, and keeps the tag of a destroyed activity.
+    activate: () =>
+      Promise.all([deactivateKeepAwake(KEEP_AWAKE_TAG), activateKeepAwakeAsync(KEEP_AWAKE_TAG)]),
     deactivate: () => deactivateKeepAwake(KEEP_AWAKE_TAG),
   };
 }

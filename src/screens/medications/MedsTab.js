@@ -27,7 +27,11 @@ export default function MedsTab() {
 
   return (
     <>
-      <ScrollView style={styles.list} contentContainerStyle={styles.content}>
+      <ScrollView
+        alwaysBounceVertical={false}
+        style={styles.list}
+        contentContainerStyle={styles.content}
+      >
         {isEmpty && (
           <EmptyState
             icon={CATEGORY_ICONS.medication}

@@ -7,10 +7,23 @@ jest.mock('expo-keep-awake', () => ({
   deactivateKeepAwake: jest.fn(),
 }));
 
+afterEach(() => {
+  jest.clearAllMocks();
+});
+
+test('activate first releases a tag left by a destroyed activity', async () => {
+  await createKeepAwakeService().activate();
+
+  expect(deactivateKeepAwake.mock.invocationCallOrder[0]).toBeLessThan(
+    activateKeepAwakeAsync.mock.invocationCallOrder[0],
+  );
+});
+
 test('deactivate releases the tag that activate acquired', async () => {
   const keepAwake = createKeepAwakeService();
 
   await keepAwake.activate();
+  deactivateKeepAwake.mockClear();
   await keepAwake.deactivate();
 
   expect(activateKeepAwakeAsync).toHaveBeenCalledWith('activeCall');

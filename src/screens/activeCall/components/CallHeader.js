@@ -70,7 +70,7 @@ function TimeOfDay({ call }) {
 
 const styles = StyleSheet.create({
   times: { flex: 1, paddingLeft: SPACING.tiny },
-  timer: { lineHeight: 34 },
+  timer: { marginVertical: -2 },
   subtitle: { flexDirection: 'row', marginTop: -3 },
   label: { flexShrink: 1 },
   timeOfDay: { flexShrink: 0 },
