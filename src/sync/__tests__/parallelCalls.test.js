@@ -96,6 +96,18 @@ test.each([0, 1, 2, 3, 4, 5, 6, 7])(
   },
 );
 
+test('the watch follows an edit of its own call on the phone', async () => {
+  const { phone, watch, watchCallId } = await startCallsApart();
+  const { openCall, deleteEvent } = phone.stores.calls.getState();
+  const { value: record } = await openCall(watchCallId);
+  await advanceTime();
+
+  deleteEvent(watchCallId, record.events[0].id);
+  await advanceTime();
+
+  expect(watch.getDisplay().recentEvents).toEqual([]);
+});
+
 test('after a merge both devices are in the call of the phone', async () => {
   const { phone, watch, phoneCallId, watchCallId } = await startCallsApart();
 

@@ -24,8 +24,10 @@ export function createPhoneEndpoint({ syncState, enqueueTask, onStatusChange, ..
   // Snapshots acknowledge the installation that sent the latest message.
   let installationId = null;
 
+  const getParallelCallId = () => findParallelNotice(syncState.getNotices())?.callId;
+
   async function readCallPayload() {
-    const parallelCallId = findParallelNotice(syncState.getNotices())?.callId;
+    const parallelCallId = getParallelCallId();
     const parallel = parallelCallId ? await history.getState().readRecord(parallelCallId) : {};
     // Falling back to the active call would move the watch to what may be another patient.
     if (parallel.error?.isReadError) return null;
@@ -75,6 +77,15 @@ export function createPhoneEndpoint({ syncState, enqueueTask, onStatusChange, ..
     publisher.publish();
   }
 
+  /** The watch shows the active call or its parallel call, and Call Review can edit either. */
+  function hasWatchCallChanged(state, previousState) {
+    const parallelCallId = getParallelCallId();
+    return (
+      getActiveRecord(state) !== getActiveRecord(previousState) ||
+      state.records[parallelCallId] !== previousState.records[parallelCallId]
+    );
+  }
+
   function handleStatusChange() {
     onStatusChange({ isPaired: watchLink.isPaired(), isReachable: watchLink.isReachable() });
     if (watchLink.isPaired()) publisher.publishBoth();
@@ -90,7 +101,7 @@ export function createPhoneEndpoint({ syncState, enqueueTask, onStatusChange, ..
         watchLink.onStatusChange(handleStatusChange),
         config.subscribe(publisher.publishLater),
         calls.subscribe((state, previousState) => {
-          if (getActiveRecord(state) !== getActiveRecord(previousState)) publisher.publishLater();
+          if (hasWatchCallChanged(state, previousState)) publisher.publishLater();
         }),
       ];
       publisher.start();
