@@ -13,3 +13,8 @@ export function formatList(items) {
 export function joinDetails(...parts) {
   return parts.filter(Boolean).join(' · ');
 }
+
+/** Joins `parts` like joinDetails, with no-break spaces inside each part. */
+export function joinUnbreakable(...parts) {
+  return joinDetails(...parts.map((part) => part && part.replaceAll(' ', '\u00a0')));
+}

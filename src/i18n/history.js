@@ -4,8 +4,6 @@ import { formatCount, joinDetails } from './grammar';
 // From this age, a month and day alone could be mistaken for another year's.
 const YEAR_THRESHOLD_DAYS = 300;
 
-const NO_BREAK_SPACE = '\u00a0';
-
 const formatToChart = (count) => `${count} to chart`;
 
 /** Returns "Today 09:14", "Jan 7, 22:40" or "Jan 7, 2025, 22:40". */
@@ -16,18 +14,12 @@ function formatCallStart(startedAt, ageInDays, timeFormat) {
   return `${formatWithPattern(startedAt, pattern, timeFormat)}, ${time}`;
 }
 
-/** Joins `parts` so that a line can break only between two of them. */
-function joinUnbreakable(...parts) {
-  return joinDetails(...parts.map((part) => part && part.replaceAll(' ', NO_BREAK_SPACE)));
-}
-
 export default {
   title: 'History',
   search: 'Search by label',
   sectionTitles: { active: 'In progress', unreadable: 'Needs attention' },
   formatMonth: (entry) => formatWithPattern(entry.startedAt, 'MMMM YYYY', entry),
   formatCallStart,
-  joinUnbreakable,
   formatEventCount: (count) => formatCount(count, 'event'),
   formatProgress: ({ documentedCount, eventCount }) => `${documentedCount}/${eventCount}`,
   formatSpokenProgress: ({ documentedCount, eventCount }) =>

@@ -30,6 +30,7 @@ function listTextColorPairs(palette) {
     ...combineColors(texts, [...surfaces, ...tones.map((tone) => tone.tint)]),
     ...tones.flatMap((tone) => combineColors([tone.foreground], [...surfaces, tone.tint])),
     ...combineColors([palette.onFill], fills),
+    [palette.onWarningFill, palette.warningFill],
     ...combineColors([palette.onInverseSurface, palette.inverseAccent], [palette.inverseSurface]),
   ];
 }

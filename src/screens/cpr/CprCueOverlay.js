@@ -12,8 +12,13 @@ import { useClockStore } from '../../hooks/useStores';
 import { MESSAGES } from '../../i18n';
 
 const CUE_APPEARANCE = {
-  warning: { durationMs: 2000, icon: 'hourglass-outline', color: 'pageBackground' },
-  cycleEnd: { durationMs: 4000, icon: 'alarm', color: 'onFill' },
+  warning: {
+    durationMs: 2000,
+    icon: 'hourglass-outline',
+    color: 'onWarningFill',
+    fill: 'warningFill',
+  },
+  cycleEnd: { durationMs: 4000, icon: 'alarm', color: 'onFill', fill: 'dangerFill' },
 };
 
 /**
@@ -34,8 +39,8 @@ function findVisibleCue(session, nowMs) {
 function CueFrame({ cue }) {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
-  const { icon, color } = CUE_APPEARANCE[cue.kind];
-  const fillColor = cue.kind === 'warning' ? palette.tones.amber.foreground : palette.dangerFill;
+  const { icon, color, fill } = CUE_APPEARANCE[cue.kind];
+  const fillColor = palette[fill];
   const text = MESSAGES.cpr.cues[cue.kind](cue.cycleNumber);
   useAnnouncement(text);
 

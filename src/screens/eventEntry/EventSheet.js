@@ -44,7 +44,7 @@ export default function EventSheet({ target, button }) {
   return (
     <Sheet
       title={isFreeText ? MESSAGES.eventEntry.freeText : initialText}
-      subtitle={MESSAGES.common.categories[category]}
+      subtitle={isFreeText ? null : MESSAGES.common.categories[category]}
       icon={isFreeText ? 'create-outline' : CATEGORY_ICONS[category]}
       tone={getToneName(color)}
       isDirty={form.isDirty || text !== initialText}

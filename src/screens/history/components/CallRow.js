@@ -6,6 +6,7 @@ import { getElapsedMs } from '../../../domain/time';
 import { useClockStore } from '../../../hooks/useStores';
 import useTimeFormat from '../../../hooks/useTimeFormat';
 import { MESSAGES } from '../../../i18n';
+import { joinUnbreakable } from '../../../i18n/grammar';
 import { getAgeInDays, getEntryStatus } from '../callStatus';
 
 const APPEARANCE_BY_STATUS = {
@@ -41,7 +42,7 @@ function ReadableCallRow({ entry, tone, ...rowProps }) {
   const timeFormat = useTimeFormat(entry);
   const ageInDays = useClockStore((state) => getAgeInDays(entry, state.nowMs));
   const isActive = entry.status === 'active';
-  const subtitle = history.joinUnbreakable(
+  const subtitle = joinUnbreakable(
     history.formatCallStart(entry.startedAt, ageInDays, timeFormat),
     !isActive && common.formatTimeSpan(getElapsedMs(entry.startedAt, entry.endedAt)),
     history.formatEventCount(entry.eventCount),
