@@ -48,7 +48,8 @@ export default function Sheet({
   }
 
   const requestClose = isDirty ? confirmDiscard : closeSheet;
-  useBackHandler(onBack ?? requestClose);
+  const goBack = onBack ?? requestClose;
+  useBackHandler(goBack);
 
   const leading = onBack ? (
     <IconButton icon="chevron-back" label={MESSAGES.common.back} onPress={() => onBack()} />
@@ -67,6 +68,7 @@ export default function Sheet({
       label={title}
       canDragToClose={!isDirty}
       onBackdropPress={closesOnBackdrop ? closeSheet : Keyboard.dismiss}
+      onAccessibilityEscape={() => goBack()}
     >
       <View style={styles.section}>
         <HeaderRow leading={leading} title={title} subtitle={subtitle} actions={actions}>

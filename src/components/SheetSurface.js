@@ -15,7 +15,13 @@ const ANIMATION_CONFIG = { duration: SHEET_ANIMATION_MS };
 const HANDLE_HEIGHT = 18;
 
 /** The backdrop and the sliding panel of a Sheet, sized to fit above the keyboard. */
-export default function SheetSurface({ label, canDragToClose, onBackdropPress, children }) {
+export default function SheetSurface({
+  label,
+  canDragToClose,
+  onBackdropPress,
+  onAccessibilityEscape,
+  children,
+}) {
   const styles = useStyleSheet(createStyles);
   const insets = useSafeAreaInsets();
   const { overlays } = useStores();
@@ -56,7 +62,13 @@ export default function SheetSurface({ label, canDragToClose, onBackdropPress, c
         onResponderRelease={handleBackdropPress}
         style={[StyleSheet.absoluteFill, styles.backdrop, fadeStyle]}
       />
-      <View role="dialog" aria-modal aria-label={label} style={styles.column}>
+      <View
+        role="dialog"
+        aria-modal
+        aria-label={label}
+        onAccessibilityEscape={onAccessibilityEscape}
+        style={styles.column}
+      >
         <BottomSheet
           ref={sheetRef}
           accessible={false}

@@ -33,3 +33,12 @@ test('a touch closes a sheet that never slid in', async () => {
 
   expect(screen.getByRole('button', { name: 'End call' })).toBeOnTheScreen();
 });
+
+test("VoiceOver's escape gesture closes a sheet", async () => {
+  const { user } = await renderActiveCall();
+  await user.press(screen.getByRole('button', { name: 'Free text' }));
+
+  fireEvent(screen.getByLabelText('Event'), 'accessibilityEscape');
+
+  expect(screen.getByRole('button', { name: 'End call' })).toBeOnTheScreen();
+});
