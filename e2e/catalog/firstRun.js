@@ -25,7 +25,7 @@ module.exports = [
       await tap('I understand', /^Start call/);
       await captureState('events', 'Add your first button');
       await tap('Meds');
-      await captureState('meds', 'No medications yet');
+      await captureState('meds', 'No medications logged');
       await tap('Log medication');
       await captureState('drug-picker', 'Choose medication');
       await tap('Close', 'CPR');

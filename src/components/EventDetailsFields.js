@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { TARGET_SIZE } from '../constants';
 import { LIMITS } from '../domain/limits';
 import { MESSAGES } from '../i18n';
+import EarlyTimeActions from './EarlyTimeActions';
 import LabeledInput from './LabeledInput';
 import SwitchField from './SwitchField';
 import TimeField from './TimeField';
@@ -21,7 +22,11 @@ export default function EventDetailsFields({
 
   return (
     <>
-      {hasTime && <TimeField label={messages.time} input={form.time} hint={hint} />}
+      {hasTime && (
+        <TimeField label={messages.time} input={form.time} hint={hint}>
+          {form.isBeforeCallStart && <EarlyTimeActions form={form} hasNote={hasNote} />}
+        </TimeField>
+      )}
       {hasNote && (
         <LabeledInput
           label={messages.note}

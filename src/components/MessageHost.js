@@ -2,16 +2,17 @@ import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { SPACING } from '../constants';
 import useFrame from '../hooks/useFrame';
 import { useOverlayStore } from '../hooks/useStores';
 import Snackbar from './Snackbar';
 
 const MESSAGE_TIMEOUT_MS = 5000;
 
-// Clears the row of actions at the bottom of each screen.
-const FOOTER_CLEARANCE = 80;
-
-/** Shows the message of showMessage. Touches pass through it. */
+/**
+ * Shows the message of showMessage. Touches pass through it, so it lies over the header, where it
+ * hides no control that logs or documents an event.
+ */
 export default function MessageHost() {
   const message = useOverlayStore((state) => state.message);
   const clearMessage = useOverlayStore((state) => state.clearMessage);
@@ -27,7 +28,7 @@ export default function MessageHost() {
   if (!message) return null;
 
   return (
-    <View style={[styles.host, { width: contentWidth, bottom: insets.bottom + FOOTER_CLEARANCE }]}>
+    <View style={[styles.host, { width: contentWidth, top: insets.top + SPACING.tiny }]}>
       <Snackbar severity={message.severity} title={message.text} />
     </View>
   );

@@ -11,8 +11,8 @@ import OptionButton from './OptionButton';
 
 const TIME_STEPS_MS = [-5 * MINUTE_MS, -MINUTE_MS, -10 * SECOND_MS, 10 * SECOND_MS, MINUTE_MS];
 
-/** Edits a time by steps or by typing. `input` comes from useTimeInput. */
-export default function TimeField({ label, input, hint, error = input.error }) {
+/** Edits `input`, from useTimeInput, by steps or by typing. `children` follow the error. */
+export default function TimeField({ label, input, hint, error = input.error, children }) {
   const trailing = (
     <View style={styles.trailing}>
       <AppText variant="caption" color="onSurfaceMuted" isFixedSlot style={styles.hint}>
@@ -37,6 +37,7 @@ export default function TimeField({ label, input, hint, error = input.error }) {
         trailing={trailing}
       />
       <ErrorText text={error} />
+      {children}
       <View style={styles.steps}>
         {TIME_STEPS_MS.map((stepMs) => (
           <OptionButton

@@ -1,5 +1,5 @@
 import { createIdleSession } from './cpr/session';
-import { getProgress, getTimeline } from './events';
+import { getProgress, getTimeline, isEnteredEvent } from './events';
 import { LIMITS } from './limits';
 import { accept, reject } from './result';
 import { parseOptionalText } from './text';
@@ -36,6 +36,11 @@ export function getCallDurationMs(call, nowMs) {
 export function getCallBounds(call, nowMs) {
   const minMs = Date.parse(call.startedAt);
   return { minMs, maxMs: minMs + getCallDurationMs(call, nowMs) };
+}
+
+/** Returns when the user last logged an event in the call, or else started it. */
+export function getLastActivityAt({ call, events }) {
+  return events.findLast(isEnteredEvent)?.loggedAt ?? call.startedAt;
 }
 
 /** Returns the ended record. After a clock change, endedAt still follows the start and events. */
@@ -104,6 +109,6 @@ export function createIndexEntry({ call, events }) {
 // cycleEnd events are derived from the call's times, so they do not constrain those times.
 function getEnteredTimesMs(events) {
   return getTimeline(events)
-    .filter((event) => event.action !== 'cycleEnd')
+    .filter(isEnteredEvent)
     .map((event) => Date.parse(event.occurredAt));
 }

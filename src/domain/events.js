@@ -71,6 +71,11 @@ export function getRecentEvents(events, count) {
     .reverse();
 }
 
+/** Returns whether the user entered `event` and kept it. The CPR timer writes the cycle ends. */
+export function isEnteredEvent(event) {
+  return !event.deleted && event.action !== 'cycleEnd';
+}
+
 export function getProgress(events) {
   const timeline = getTimeline(events);
   return {

@@ -3,9 +3,11 @@ import { useState } from 'react';
 import { getCallBounds } from '../domain/calls';
 import { LIMITS } from '../domain/limits';
 import { parseOptionalText } from '../domain/text';
-import { formatClockTime } from '../domain/time';
+import { formatClockTime, formatShortTime } from '../domain/time';
 import { validateTimeInBounds } from '../domain/timeInput';
 import { formatError, MESSAGES } from '../i18n';
+import { formatEventTitle } from '../i18n/eventDisplay';
+import { joinDetails } from '../i18n/grammar';
 import useOverlays from './useOverlays';
 import useServices from './useServices';
 import { useStores } from './useStores';
@@ -24,8 +26,10 @@ export default function useEventForm(target) {
   const { calls } = useStores();
   const { closeSheet, showDialog, showMessage } = useOverlays();
 
-  const [call] = useState(() => calls.getState().records[callId].call);
-  const getBounds = () => getCallBounds(call, clock.getNowMs());
+  const [initialRecord] = useState(() => calls.getState().records[callId]);
+  const { call } = initialRecord;
+  const getRecord = () => calls.getState().records[callId] ?? initialRecord;
+  const getBounds = () => getCallBounds(getRecord().call, clock.getNowMs());
   const [initialMs] = useState(() => getInitialTimeMs(target, getBounds()));
   const timeFormat = useTimeFormat(call);
   const validate = (timeMs) => validateTimeInBounds(timeMs, getBounds());
@@ -48,7 +52,8 @@ export default function useEventForm(target) {
   function reportOutcome(savedValue) {
     if (mode === 'add') {
       const clockTime = formatClockTime(savedValue.occurredAt, timeFormat);
-      showMessage(MESSAGES.eventEntry.formatAdded(savedValue.label, clockTime), 'success');
+      const title = formatEventTitle(getRecord().events, savedValue);
+      showMessage(MESSAGES.eventEntry.formatAdded(title, clockTime), 'success');
     } else if (mode === 'edit' && event.documented) {
       const editedEvent = savedValue.events.find(({ id }) => id === event.id);
       if (!editedEvent.documented) showMessage(MESSAGES.eventEntry.documentedCleared);
@@ -70,12 +75,27 @@ export default function useEventForm(target) {
     return true;
   }
 
+  /** Keeps a time from before the call in the note, and returns the event to a valid time. */
+  function moveTimeToNote() {
+    const timeNote = MESSAGES.eventEntry.formatTimeNote(formatShortTime(time.timeMs, timeFormat));
+    const validTimeMs = mode === 'add' ? getBounds().minMs : initialMs;
+    setNote(joinDetails(timeNote, note.trim()));
+    setIsPriorToCare(true);
+    time.commitTime(validTimeMs - time.timeMs);
+  }
+
+  function moveCallStart() {
+    const times = { startedAtMs: time.timeMs, endedAtMs: getBounds().maxMs };
+    setSaveError(calls.getState().setCallTimes(callId, times).error ?? null);
+    time.commitTime();
+  }
+
   function confirmDelete() {
     showDialog({
       icon: 'trash-outline',
       title: MESSAGES.eventEntry.deleteTitle,
       message: MESSAGES.eventEntry.formatDeleteMessage(
-        event.label,
+        formatEventTitle(getRecord().events, event),
         formatClockTime(event.occurredAt, timeFormat),
       ),
       confirmLabel: MESSAGES.common.delete,
@@ -93,6 +113,9 @@ export default function useEventForm(target) {
     timeFormat,
     time,
     timeShiftMs: time.timeMs - initialMs,
+    isBeforeCallStart: Boolean(time.error) && time.timeMs < getBounds().minMs,
+    moveTimeToNote,
+    moveCallStart,
     note,
     setNote,
     noteError,

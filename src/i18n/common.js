@@ -60,7 +60,7 @@ export default {
     callEndBeforeEvent: ({ eventMs }, timeFormat) =>
       `The end cannot be before the last event, at ${formatClockTime(eventMs, timeFormat)}.`,
     eventLimitReached: ({ maxCount }) =>
-      `Not logged: a call holds ${formatCount(maxCount, 'event')}. Start a new call to continue.`,
+      `Not logged: a call holds at most ${formatCount(maxCount, 'event')}. Start a new call to continue.`,
     eventNotFound: () => 'This event has been removed from the call.',
     noActiveCall: () => 'Not logged: the call has ended. Add the event from its timeline.',
     undoExpired: () => 'Too late to undo. Open the event to delete it.',

@@ -43,6 +43,11 @@ const ROWS_BY_GROUP = {
     ['Normal saline', 'mL', 'mL/hr'],
     ['Sodium bicarbonate', 'mEq'],
   ],
+  'Blood products': [
+    ['Packed red cells', 'mL', 'mL/hr'],
+    ['Plasma', 'mL', 'mL/hr'],
+    ['Whole blood', 'mL', 'mL/hr'],
+  ],
   Other: [
     ['Albuterol', 'mg'],
     ['Cefazolin', 'g'],

@@ -59,10 +59,10 @@ export default {
   },
 
   describeEventBriefly(event, previousRateEvent) {
-    if (event.kind === 'infusionStop') return 'Stopped';
+    if (event.kind === 'infusionStop') return 'stopped';
     const values = describeValues(event, previousRateEvent);
     if (event.kind !== 'infusionStart') return values;
-    return `${isAlreadyRunning(event) ? ALREADY_RUNNING : 'Started'} ${values}`;
+    return `${isAlreadyRunning(event) ? 'running' : 'started'} ${values}`;
   },
 
   describeTotal({ amounts, missingAmountCount }) {
@@ -76,7 +76,7 @@ export default {
     stoppedInfusions: 'Stopped infusions',
     givenThisCall: 'Given this call',
     logMedication: 'Log medication',
-    emptyTitle: 'No medications yet',
+    emptyTitle: 'No medications logged',
     emptyMessage: 'Doses and running infusions appear here, ready to repeat, titrate or stop.',
     started: 'Started',
     titrated: 'Titrated',
@@ -136,7 +136,7 @@ export default {
     formatNoMatch: (query) => `No medication matches “${query}”.`,
     formatAdd: (name) => `Add ${name}`,
     formatSuggestion: (name) =>
-      `${name} is not in your list. Add it, or choose your name for it. Your choice is kept for next time.`,
+      `${name} is not in your list. Add it, or choose it if it has another name. Your choice is kept for next time.`,
   },
 
   preset: { confirm: 'Use this dose', remove: 'Remove' },

@@ -1,3 +1,4 @@
+import { MINUTE_MS, SECOND_MS } from '../domain/time';
 import { formatCount } from './grammar';
 
 export default {
@@ -16,6 +17,7 @@ export default {
     priorToCare: 'Before our care',
     addedLater: 'Added later',
     timeEdited: 'Time edited',
+    possibleDuplicate: 'Possible duplicate',
     fromWatch: 'From watch',
   },
   checkboxLabel: (label) => `Documented: ${label}`,
@@ -24,10 +26,10 @@ export default {
     all: { title: 'No events in this call', message: 'Missed something? Add it with its time.' },
     undocumented: { title: 'Everything is documented', message: 'Nothing is left to chart.' },
     meds: { title: 'No medications', message: 'Doses and infusions in this call appear here.' },
-    cpr: { title: 'No CPR', message: 'CPR events and drugs given in an arrest appear here.' },
+    cpr: { title: 'No CPR', message: 'CPR events and medications given in an arrest appear here.' },
     summary: {
       title: 'Nothing to summarize',
-      message: 'Infusions, drug totals, CPR and key times appear here once the call has events.',
+      message: 'Infusions, dose totals, CPR and key times appear here once the call has events.',
     },
   },
 
@@ -56,7 +58,7 @@ export default {
     action: 'Edit call times',
     start: 'Start',
     end: 'End',
-    hint: 'The call must contain all of its events.',
+    hint: (lastEventTime) => `The last event was at ${lastEventTime}.`,
   },
 
   activeCallDeletion: {
@@ -81,7 +83,7 @@ export default {
     priorToCare: 'Before our care',
 
     started: (time, rate) => `Started ${time} at ${rate}`,
-    alreadyRunning: (time, rate) => `Already running ${time} at ${rate}`,
+    alreadyRunning: (time, rate) => `Already running at ${rate}, noted ${time}`,
     firstLogged: (time, rate) => `First logged ${time} at ${rate}`,
     highest: (rates) => `Highest ${rates}`,
     stoppedAt: (time, rate) => `Stopped ${time} at ${rate}`,
@@ -89,6 +91,10 @@ export default {
     running: 'Running',
     runningAtCallEnd: 'Running at call end',
     repeatCount: (count) => `×${count}`,
+    // Beside a total, "×3" would read as three doses of that size.
+    doseCount: (count) => `Total of ${count} doses`,
+    includesDuplicate: 'Includes a possible duplicate',
+    noted: (time) => `noted ${time}`,
     last: (value) => `last ${value}`,
     occurrence: (time, detail) => (detail ? `${time} (${detail})` : time),
 
@@ -100,6 +106,9 @@ export default {
     priorCount: (count) => `Includes ${count} before our care`,
     firstEpinephrine: 'First epinephrine',
     cprTime: 'CPR time',
+    // Among clock times, "06:14" would read as one.
+    cprDuration: (durationMs) =>
+      `${Math.floor(durationMs / MINUTE_MS)} min ${Math.floor((durationMs % MINUTE_MS) / SECOND_MS)} s`,
     outcome: 'Outcome',
     outcomes: { rosc: 'ROSC', stopped: 'CPR stopped' },
     inProgress: 'In progress',

@@ -56,15 +56,15 @@ export default {
     recoveredCall: {
       formatTitle: (count) => `${formatWatchEvents(count)} recovered`,
       formatMessage: (count) =>
-        `The call on the watch had already ended or been deleted. Choose where ${
+        `The watch was still in a call that had ended or been deleted. Choose where ${
           count === 1 ? 'this event belongs' : 'these events belong'
         }.`,
     },
     lateEvents: {
       formatTitle: (count) => `${formatWatchEvents(count)} arrived late`,
       formatMessage: (count) =>
-        `${count === 1 ? 'It was' : 'They were'} logged before the call ended and added to its ` +
-        'timeline. Check your chart.',
+        `${count === 1 ? 'It was' : 'They were'} added to the call’s timeline after it ended, with ` +
+        `the original ${count === 1 ? 'time' : 'times'}. Check your chart.`,
     },
     invalidEntry: {
       formatTitle: (count) =>
@@ -107,7 +107,7 @@ export default {
   errors: {
     mergeUnavailable: () => 'Not merged: one of the calls could not be opened. Nothing changed.',
     mergeTooLarge: ({ maxCount }) =>
-      `Not merged: a call holds ${formatCount(maxCount, 'event')}. Both calls are kept.`,
+      `Not merged: a call holds at most ${formatCount(maxCount, 'event')}. Both calls are kept.`,
     watchCallUnavailable: () => 'The watch’s call could not be continued. It is still in History.',
   },
 };

@@ -1,9 +1,11 @@
+import { isPossibleDuplicate } from '../duplicates';
 import { DAY_MS, MINUTE_MS } from '../time';
 
 const MARK_PREDICATES = {
   priorToCare: (event) => event.isPriorToCare,
   addedLater: (event) => event.isAddedLater,
   timeEdited: (event) => event.isTimeEdited,
+  possibleDuplicate: (event, events) => isPossibleDuplicate(events, event),
   fromWatch: (event) => event.source === 'watch',
 };
 
@@ -25,7 +27,7 @@ export function isDateDifferent(firstTime, secondTime, { utcOffsetMinutes }) {
   return getDayIndex(firstTime) !== getDayIndex(secondTime);
 }
 
-/** Returns the names of the marks that say how `event` differs from a live tap on the phone. */
-export function getEventMarks(event) {
-  return Object.keys(MARK_PREDICATES).filter((name) => MARK_PREDICATES[name](event));
+/** Returns the names of the marks that say how `event` differs from one live tap on the phone. */
+export function getEventMarks(events, event) {
+  return Object.keys(MARK_PREDICATES).filter((name) => MARK_PREDICATES[name](event, events));
 }

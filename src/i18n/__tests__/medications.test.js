@@ -16,9 +16,9 @@ test.each([
 
 test.each([
   ['5,000 units IV', { kind: 'dose', ...DOSE }],
-  ['Started 8 mcg/min', { kind: 'infusionStart', ...RATE }],
+  ['started 8 mcg/min', { kind: 'infusionStart', ...RATE }],
   ['4 → 8 mcg/min', { kind: 'titrate', ...RATE }],
-  ['Stopped', { kind: 'infusionStop' }],
+  ['stopped', { kind: 'infusionStop' }],
 ])('describeEventBriefly returns "%s" after a rate of 4', (expected, event) => {
   expect(medications.describeEventBriefly(event, { ...RATE, rate: 4 })).toBe(expected);
 });

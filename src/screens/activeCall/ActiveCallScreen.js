@@ -1,9 +1,11 @@
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ScreenContainer } from '../../components';
 import { SPACING } from '../../constants';
-import { useCallStore } from '../../hooks/useStores';
-import { selectActiveCall } from '../../store/selectors';
+import { isArrestOngoing } from '../../domain/cpr/session';
+import { useCallStore, useStores } from '../../hooks/useStores';
+import { selectActiveCall, selectActiveRecord } from '../../store/selectors';
 import CprPanel from '../cpr/CprPanel';
 import MedsTab from '../medications/MedsTab';
 import BannerSlot from './components/BannerSlot';
@@ -16,7 +18,9 @@ const TAB_PANELS = { events: EventsTab, meds: MedsTab, cpr: CprPanel };
 
 export default function ActiveCallScreen({ navigation, route }) {
   const call = useCallStore(selectActiveCall);
-  const tab = route.params?.tab ?? 'events';
+  const { calls } = useStores();
+  const [initialTab] = useState(() => getInitialTab(selectActiveRecord(calls.getState())));
+  const tab = route.params?.tab ?? initialTab;
   const selectTab = (nextTab) => navigation.setParams({ tab: nextTab });
   const TabPanel = TAB_PANELS[tab];
 
@@ -39,6 +43,10 @@ export default function ActiveCallScreen({ navigation, route }) {
       </View>
     </ScreenContainer>
   );
+}
+
+function getInitialTab(record) {
+  return record && isArrestOngoing(record.cprSession) ? 'cpr' : 'events';
 }
 
 const styles = StyleSheet.create({

@@ -66,6 +66,7 @@ export default function CprEventSheet({
       title={event?.label ?? title}
       subtitle={event?.cycleNumber > 0 ? MESSAGES.cpr.formatCycle(event.cycleNumber) : null}
       onDelete={form.confirmDelete}
+      deleteLabel={MESSAGES.eventEntry.deleteEvent}
       isDirty={form.isDirty || fields !== initialFields}
       error={form.error}
       footer={<Button label={MESSAGES.common.save} onPress={saveEvent} />}

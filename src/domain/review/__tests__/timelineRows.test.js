@@ -25,5 +25,5 @@ test.each([
   [{ isPriorToCare: true }, ['priorToCare']],
   [{ isAddedLater: true, isTimeEdited: true }, ['addedLater', 'timeEdited']],
 ])('an event with %j has the marks %j', (event, expectedMarks) => {
-  expect(getEventMarks(event)).toEqual(expectedMarks);
+  expect(getEventMarks([event], event)).toEqual(expectedMarks);
 });

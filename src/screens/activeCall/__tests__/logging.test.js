@@ -138,5 +138,5 @@ test('a tap in a full call names the event limit', async () => {
 
   await user.press(getButton('Intubation'));
 
-  expect(screen.getByText(/^Not logged: a call holds 1,500 events/)).toBeOnTheScreen();
+  expect(screen.getByText(/^Not logged: a call holds at most 1,500 events/)).toBeOnTheScreen();
 });

@@ -5,13 +5,16 @@ import { useCallStore } from '../../../hooks/useStores';
 import { MESSAGES } from '../../../i18n';
 import { selectActiveRecord } from '../../../store/selectors';
 import CprStrip from '../../cpr/CprStrip';
+import InactiveCallStrip from './InactiveCallStrip';
 
-/** One strip of constant height, so that no button moves: the CPR countdown or the reminder. */
+/** One strip of constant height, so that no button moves: the CPR countdown or a reminder. */
 export default function BannerSlot({ isCprTab, onOpenCpr }) {
   const { isCompact } = useFrame();
   const cprSession = useCallStore((state) => selectActiveRecord(state)?.cprSession);
 
   if (isCprTab && isCompact) return null;
   if (!isCprTab && isArrestOngoing(cprSession)) return <CprStrip onPress={onOpenCpr} />;
-  return <Strip icon="eye-off-outline" text={MESSAGES.common.reminder} />;
+
+  const reminder = <Strip icon="eye-off-outline" text={MESSAGES.common.reminder} />;
+  return <InactiveCallStrip fallback={reminder} />;
 }

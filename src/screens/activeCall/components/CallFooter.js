@@ -3,7 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText, Icon, RelativeTime, Snackbar, Touchable } from '../../../components';
 import { BORDER_WIDTH, RADIUS, SPACING, TARGET_SIZE } from '../../../constants';
-import { getRecentEvents } from '../../../domain/events';
+import { areDuplicates, isPossibleDuplicate } from '../../../domain/duplicates';
+import { getTimeline, isEnteredEvent } from '../../../domain/events';
 import { formatClockTime } from '../../../domain/time';
 import useOverlays from '../../../hooks/useOverlays';
 import useServices from '../../../hooks/useServices';
@@ -11,10 +12,11 @@ import { useCallStore } from '../../../hooks/useStores';
 import useStyleSheet from '../../../hooks/useStyleSheet';
 import useTimeFormat from '../../../hooks/useTimeFormat';
 import { formatError, MESSAGES } from '../../../i18n';
+import { formatEventTitle, formatEventValue } from '../../../i18n/eventDisplay';
 import { selectActiveEvents } from '../../../store/selectors';
 import EventSheet from '../../eventEntry/EventSheet';
+import useEditEvent from '../../eventEntry/useEditEvent';
 import WatchNoticeStrip from '../../watch/WatchNoticeStrip';
-import { formatEventTitle, formatEventValue } from '../eventDisplay';
 
 /** Free text, beside a slot for the Undo toast or, without one, a watch notice or a hint. */
 export default function CallFooter({ call, isEventsTab }) {
@@ -64,12 +66,13 @@ function UndoToast({ call, fallback }) {
   if (lastEntry?.event.callId !== call.id) return fallback;
 
   if (lastEntry.status === 'undone') {
+    const wasDuplicate = getTimeline(events).some((other) => areDuplicates(other, lastEntry.event));
     return (
       <Snackbar
         severity="info"
         title={lastEntry.event.label}
         value={formatEventValue(events, lastEntry.event)}
-        detail={MESSAGES.activeCall.removed}
+        detail={wasDuplicate ? MESSAGES.activeCall.duplicateRemoved : MESSAGES.activeCall.removed}
         style={styles.toast}
       />
     );
@@ -84,12 +87,17 @@ function UndoToast({ call, fallback }) {
     if (error) showMessage(formatError(error), 'error');
   }
 
+  const isDuplicate = isPossibleDuplicate(events, event);
+  const loggedText = MESSAGES.activeCall.formatLogged(
+    formatClockTime(event.occurredAt, timeFormat),
+  );
+
   return (
     <Snackbar
-      severity="success"
+      severity={isDuplicate ? 'error' : 'success'}
       title={event.label}
       value={formatEventValue(events, event)}
-      detail={MESSAGES.activeCall.formatLogged(formatClockTime(event.occurredAt, timeFormat))}
+      detail={isDuplicate ? MESSAGES.review.marks.possibleDuplicate : loggedText}
       actionLabel={MESSAGES.activeCall.undo}
       onAction={undoEvent}
       style={styles.toast}
@@ -102,15 +110,24 @@ function HoldHint() {
 }
 
 function LastEventHint() {
+  const styles = useStyleSheet(createStyles);
   const events = useCallStore(selectActiveEvents);
-  const [event] = getRecentEvents(events, 1);
+  const editEvent = useEditEvent();
+  const event = events.findLast(isEnteredEvent);
   if (!event) return null;
 
   return (
-    <FooterHint>
-      {`${MESSAGES.activeCall.formatLastEvent(formatEventTitle(events, event))} · `}
-      <RelativeTime time={event.occurredAt} />
-    </FooterHint>
+    <Touchable
+      accessibilityHint={MESSAGES.activeCall.editHint}
+      onPress={() => editEvent(event)}
+      style={styles.lastEvent}
+    >
+      <FooterHint>
+        {`${MESSAGES.activeCall.formatLastEvent(formatEventTitle(events, event))} · `}
+        <RelativeTime time={event.occurredAt} />
+      </FooterHint>
+      <Icon name="chevron-forward" size={18} color="onSurfaceMuted" />
+    </Touchable>
   );
 }
 
@@ -138,7 +155,14 @@ const createStyles = (palette) =>
     },
     slot: { flex: 1, justifyContent: 'center' },
     toast: { flex: 1 },
+    lastEvent: {
+      flex: 1,
+      flexDirection: 'row',
+      alignItems: 'center',
+      justifyContent: 'space-between',
+    },
     hint: {
+      flexShrink: 1,
       paddingLeft: SPACING.small,
       fontSize: 14,
       lineHeight: 18,

@@ -9,9 +9,10 @@ import useFrame from '../../../hooks/useFrame';
 import usePalette from '../../../hooks/usePalette';
 import { useCallStore } from '../../../hooks/useStores';
 import { MESSAGES } from '../../../i18n';
+import { formatEventValue } from '../../../i18n/eventDisplay';
+import { joinDetails } from '../../../i18n/grammar';
 import { selectActiveEvents } from '../../../store/selectors';
 import useEditEvent from '../../eventEntry/useEditEvent';
-import { formatEventValue } from '../eventDisplay';
 
 const ROW_COUNT = 5;
 const ROW_HEIGHTS = { regular: 35, compact: 27 };
@@ -45,7 +46,7 @@ export default function RecentEvents() {
           {index > 0 && <Divider />}
           <RecentEventRow
             event={event}
-            detail={formatEventValue(events, event) ?? event.note}
+            value={formatEventValue(events, event)}
             height={rowHeight}
             onPress={editEvent}
           />
@@ -55,9 +56,11 @@ export default function RecentEvents() {
   );
 }
 
-const RecentEventRow = memo(function RecentEventRow({ event, detail, height, onPress }) {
+const RecentEventRow = memo(function RecentEventRow({ event, value, height, onPress }) {
   const backgroundColor = usePalette().tones[getToneName(event.color)].foreground;
   const isFromWatch = event.source === 'watch';
+  const detail =
+    value ?? joinDetails(event.isPriorToCare && MESSAGES.eventEntry.priorToCare, event.note);
 
   return (
     <FadeIn>
@@ -71,7 +74,12 @@ const RecentEventRow = memo(function RecentEventRow({ event, detail, height, onP
           {event.label}
         </AppText>
         {Boolean(detail) && (
-          <AppText color="onSurfaceVariant" numberOfLines={1} isFixedSlot style={styles.detail}>
+          <AppText
+            color="onSurfaceVariant"
+            numberOfLines={1}
+            isFixedSlot
+            style={value ? styles.value : styles.note}
+          >
             {detail}
           </AppText>
         )}
@@ -94,6 +102,8 @@ const styles = StyleSheet.create({
   },
   dot: { width: 10, height: 10, borderRadius: 5 },
   label: { flexShrink: 1 },
-  detail: { flexShrink: 0, maxWidth: '48%', fontSize: 14 },
+  // A value has priority over the label, and the label over a note.
+  value: { flexShrink: 0, maxWidth: '48%', fontSize: 14 },
+  note: { flex: 1, fontSize: 14 },
   time: { flexShrink: 0, marginLeft: 'auto' },
 });

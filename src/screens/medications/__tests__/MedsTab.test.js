@@ -35,7 +35,7 @@ test('acceptance check 4: Titrate is unavailable for a drug with no running infu
 test('a call without medications shows the empty state', async () => {
   await renderCall();
 
-  expect(screen.getByText('No medications yet')).toBeVisible();
+  expect(screen.getByText('No medications logged')).toBeVisible();
 });
 
 test('a running infusion shows its last change', async () => {

@@ -22,8 +22,8 @@ function startCpr({ calls }) {
 
 describe('a sheet that fails to render during a call', () => {
   async function renderCrashedCall() {
-    const app = await renderActiveCall({ buttons: ['Intubation'], arrange: startCpr });
-    await app.user.press(getButton(/^Intubation/));
+    const app = await renderActiveCall({ arrange: startCpr });
+    await app.user.press(getButton(/^Shock/));
     await advanceTime(0);
     app.services.storage.writtenKeys.length = 0;
     await app.user.press(getButton(/^Free text/));
@@ -42,7 +42,7 @@ describe('a sheet that fails to render during a call', () => {
 
     await user.press(getButton('Return to call'));
 
-    expect(screen.getByHintText(/^Logged 1 time/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Shocks 1')).toBeOnTheScreen();
   });
 
   test('does not stop the CPR cues', async () => {

@@ -20,6 +20,15 @@ function getRowsByTitle(entries, { use24h = true, ...options } = {}) {
   return Object.fromEntries(sections.map(({ title, rows }) => [title, rows.map(flattenRow)]));
 }
 
+test.each([
+  ['dose total', (seconds) => createDoseEntry(seconds, 'Morphine', 2)],
+  ['shock count', (seconds) => createCprEntry(seconds, 'shock')],
+])('a %s that includes a double tap says so', (_, createEntry) => {
+  const entries = [createCprEntry(0, 'start'), createEntry(60), createEntry(61)];
+
+  expect(Object.values(getRowsByTitle(entries)).flat(2)).toContain('Includes a possible duplicate');
+});
+
 describe('infusions', () => {
   const titratedInfusion = [
     createInfusionEntry(60, 'infusionStart', 4),
@@ -55,7 +64,9 @@ describe('infusions', () => {
   test('an infusion from before our care reads "Already running"', () => {
     const entries = [createInfusionEntry(60, 'infusionStart', 4, { isPriorToCare: true })];
 
-    expect(getRowsByTitle(entries).Infusions[0]).toContain('Already running 09:01 at 4 mcg/min');
+    expect(getRowsByTitle(entries).Infusions[0]).toContain(
+      'Already running at 4 mcg/min, noted 09:01',
+    );
   });
 
   test('a titration without a start is not reported as the start', () => {
@@ -70,7 +81,7 @@ describe('medications', () => {
     const entries = [createDoseEntry(60, 'Epinephrine', 1), createDoseEntry(300, 'Epinephrine', 1)];
 
     expect(getRowsByTitle(entries)).toEqual({
-      'Medications given': [['Epinephrine', '2 mg', '×2 · last 09:05']],
+      'Medications given': [['Epinephrine', '2 mg', 'Total of 2 doses · last 09:05']],
     });
   });
 
@@ -82,8 +93,22 @@ describe('medications', () => {
 
     expect(getRowsByTitle(entries)).toEqual({
       'Medications given': [['Morphine', '2 mg', '09:01']],
-      'Before our care': [['Morphine', '4 mg', '09:00']],
+      'Before our care': [['Morphine', '4 mg', 'noted 09:00']],
     });
+  });
+
+  test('a dose from before our care shows its note', () => {
+    const entries = [createDoseEntry(0, 'Morphine', 4, { isPriorToCare: true, note: 'At 08:20' })];
+
+    expect(getRowsByTitle(entries)['Before our care'][0]).toContain('At 08:20');
+  });
+
+  test('an edited time from before our care is shown as the time of the dose', () => {
+    const entries = [
+      createDoseEntry(0, 'Morphine', 4, { isPriorToCare: true, isTimeEdited: true }),
+    ];
+
+    expect(getRowsByTitle(entries)['Before our care']).toEqual([['Morphine', '4 mg', '09:00']]);
   });
 
   test('a medication shortcut without a drug is listed with the medications', () => {
@@ -108,7 +133,7 @@ describe('arrests', () => {
       ['First rhythm', 'VF'],
       ['Shocks', '2', 'First 09:01 · last 200 J'],
       ['First epinephrine', '09:02:30', '1 mg'],
-      ['CPR time', '05:48'],
+      ['CPR time', '5 min 48 s'],
       ['ROSC', '09:06:48'],
     ]);
   });

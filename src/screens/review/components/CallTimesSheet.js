@@ -2,8 +2,9 @@ import { useState } from 'react';
 
 import { Button, Sheet, TimeField } from '../../../components';
 import { SPACING } from '../../../constants';
+import { getTimeline, isEnteredEvent } from '../../../domain/events';
 import { getEndInputBounds, getStartInputBounds } from '../../../domain/review/callTimes';
-import { formatWithPattern } from '../../../domain/time';
+import { formatClockTime, formatWithPattern } from '../../../domain/time';
 import useOverlays from '../../../hooks/useOverlays';
 import { useCallStore } from '../../../hooks/useStores';
 import useTimeFormat from '../../../hooks/useTimeFormat';
@@ -44,11 +45,12 @@ export default function CallTimesSheet({ record }) {
 
   const isRejected = rejection?.startedAtMs === start.timeMs && rejection.endedAtMs === end.timeMs;
   const formatInputDate = (input) => formatWithPattern(input.timeMs, 'ddd, MMM D', timeFormat);
+  const lastEvent = getTimeline(record.events).findLast(isEnteredEvent);
 
   return (
     <Sheet
       title={TEXT.action}
-      subtitle={TEXT.hint}
+      subtitle={lastEvent && TEXT.hint(formatClockTime(lastEvent.occurredAt, timeFormat))}
       gap={SPACING.large}
       isDirty={start.isDirty || end.isDirty}
       error={isRejected ? formatError(rejection.error, timeFormat) : null}

@@ -37,11 +37,16 @@ export default memo(function ReviewHeader({ call }) {
   return <ScreenHeader title={call.label} subtitle={subtitle} actions={actions} />;
 });
 
-/** Returns "Jan 8 · 09:14–10:20", "Jan 8 · 09:14–now" or "Jan 8–Jan 9 · 23:40–00:25". */
+/** Returns "Jan 8 · 09:14–10:20", "Jan 8 · 09:14–now" or "Jan 8–9 · 23:40–00:25". */
 function formatCallPeriod({ startedAt, endedAt }, timeFormat) {
-  const formatDay = (time) => formatWithPattern(time, 'MMM D', timeFormat);
-  const spansDates = endedAt !== null && isDateDifferent(startedAt, endedAt, timeFormat);
-  const dates = spansDates ? `${formatDay(startedAt)}–${formatDay(endedAt)}` : formatDay(startedAt);
+  const dates = formatDateRange(startedAt, endedAt ?? startedAt, timeFormat);
   const endTime = endedAt ? formatShortTime(endedAt, timeFormat) : MESSAGES.review.now;
   return joinDetails(dates, `${formatShortTime(startedAt, timeFormat)}–${endTime}`);
+}
+
+function formatDateRange(startedAt, endedAt, timeFormat) {
+  const startDate = formatWithPattern(startedAt, 'MMM D', timeFormat);
+  if (!isDateDifferent(startedAt, endedAt, timeFormat)) return startDate;
+  const isSameMonth = startDate.startsWith(formatWithPattern(endedAt, 'MMM', timeFormat));
+  return `${startDate}–${formatWithPattern(endedAt, isSameMonth ? 'D' : 'MMM D', timeFormat)}`;
 }

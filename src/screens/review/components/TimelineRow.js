@@ -1,5 +1,6 @@
 import { memo } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
 
 import { AppText, Badge, Checkbox, SectionLabel, Touchable } from '../../../components';
 import { MAX_FONT_SCALE, SPACING, TARGET_SIZE } from '../../../constants';
@@ -19,6 +20,7 @@ const MARK_BADGES = {
   priorToCare: { label: TEXT.marks.priorToCare, tone: 'blue' },
   addedLater: { label: TEXT.marks.addedLater, tone: 'amber' },
   timeEdited: { label: TEXT.marks.timeEdited, tone: 'amber' },
+  possibleDuplicate: { label: TEXT.marks.possibleDuplicate, tone: 'red' },
   fromWatch: { label: TEXT.marks.fromWatch, tone: 'slate', icon: 'watch-outline' },
 };
 
@@ -36,13 +38,13 @@ export default memo(function TimelineRow({
   const styles = useStyleSheet(createStyles);
   const acceptTap = useTapGuard();
 
-  // A titration names the rate before it. Selecting the text keeps other events out of the props.
-  const values = useCallStore((state) =>
-    describeEventValues(state.records[call.id]?.events ?? [], event),
-  );
+  // Values and marks depend on earlier events. Selecting them keeps those events out of the props.
+  const selectEvents = (state) => state.records[call.id]?.events ?? [];
+  const values = useCallStore((state) => describeEventValues(selectEvents(state), event));
+  const marks = useCallStore(useShallow((state) => getEventMarks(selectEvents(state), event)));
   const time = formatClockTime(event.occurredAt, timeFormat);
   const details = [values, event.note].filter(Boolean);
-  const badges = getEventMarks(event).map((mark) => MARK_BADGES[mark]);
+  const badges = marks.map((mark) => MARK_BADGES[mark]);
 
   return (
     <>

@@ -1,12 +1,7 @@
 import { getCallDurationMs } from '../../../domain/calls';
 import { getProgress } from '../../../domain/events';
 import { createReportFileName } from '../../../domain/review/fileName';
-import {
-  formatClockTime,
-  formatDuration,
-  formatUtcOffset,
-  formatWithPattern,
-} from '../../../domain/time';
+import { formatClockTime, formatUtcOffset, formatWithPattern } from '../../../domain/time';
 import { MESSAGES } from '../../../i18n';
 import { joinDetails } from '../../../i18n/grammar';
 import { createSummarySections } from '../summary/createSummarySections';
@@ -52,7 +47,7 @@ function renderHeader({ call, events }, nowMs, timeFormat) {
   <dl class="split">
     ${renderField(TEXT.started, formatDateTime(call.startedAt))}
     ${renderField(TEXT.ended, endText)}
-    ${renderField(TEXT.duration, formatDuration(getCallDurationMs(call, nowMs)))}
+    ${renderField(TEXT.duration, MESSAGES.common.formatTimeSpan(getCallDurationMs(call, nowMs)))}
     ${renderField(TEXT.timeZone, formatUtcOffset(call.utcOffsetMinutes))}
     ${renderField(TEXT.documented, `${documentedCount}/${eventCount}`)}
   </dl>

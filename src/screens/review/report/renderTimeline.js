@@ -26,7 +26,7 @@ export function renderTimeline(record, timeFormat) {
 }
 
 function formatRow({ event, hasDateDivider }, { call, events }, timeFormat) {
-  const marks = getEventMarks(event).map((mark) => `[${MESSAGES.review.marks[mark]}]`);
+  const marks = getEventMarks(events, event).map((mark) => `[${MESSAGES.review.marks[mark]}]`);
   return {
     dividerDate: hasDateDivider ? formatDividerDate(event, timeFormat) : null,
     time: formatClockTime(event.occurredAt, timeFormat),

@@ -1,5 +1,6 @@
+import { isPossibleDuplicate } from '../../../domain/duplicates';
+import { isDoseEvent } from '../../../domain/medications/drafts';
 import { formatDose, formatRate } from '../../../domain/medications/format';
-import { formatDuration } from '../../../domain/time';
 import { MESSAGES } from '../../../i18n';
 import { formatList, joinDetails } from '../../../i18n/grammar';
 import { describeEventValues } from '../reviewText';
@@ -26,14 +27,27 @@ export function createInfusionRow(infusion, { isActive, formatMinute }) {
 }
 
 /** Returns a row for each drug that has the tally tallyName: 'given' or 'priorToCare'. */
-export function createTotalRows(doseTotals, tallyName, { formatMinute }) {
+export function createTotalRows(doseTotals, tallyName, { callEvents, formatMinute }) {
+  const duplicateDoses = callEvents.filter(
+    (event) => isDoseEvent(event) && isPossibleDuplicate(callEvents, event),
+  );
+
   return doseTotals
     .filter((total) => total[tallyName])
     .map(({ drugName, [tallyName]: tally }) => {
-      const time = formatMinute(tally.lastEvent.occurredAt);
-      const repeatDetail = joinDetails(TEXT.repeatCount(tally.doseCount), TEXT.last(time));
+      const time = describeEventTime(tally.lastEvent, formatMinute);
+      const repeatDetail = joinDetails(TEXT.doseCount(tally.doseCount), TEXT.last(time));
       const detail = tally.doseCount > 1 ? repeatDetail : time;
-      return createRow(drugName, MESSAGES.medications.describeTotal(tally), [detail]);
+      const { drugId, isPriorToCare, note } = tally.lastEvent;
+      const hasDuplicate = duplicateDoses.some(
+        (dose) => dose.drugId === drugId && dose.isPriorToCare === isPriorToCare,
+      );
+      return createRow(drugName, MESSAGES.medications.describeTotal(tally), [
+        detail,
+        // The note of a dose from before our care can hold the time at which it was given.
+        isPriorToCare && note,
+        hasDuplicate && TEXT.includesDuplicate,
+      ]);
     });
 }
 
@@ -42,14 +56,14 @@ export function createArrestRows(arrest, context) {
     createRow(TEXT.firstRhythm, MESSAGES.cpr.rhythms[arrest.firstRhythm] ?? TEXT.notLogged),
     createShockRow(arrest.shocks, context),
     createEpinephrineRow(arrest.firstEpinephrineDose, context),
-    createRow(TEXT.cprTime, formatDuration(arrest.cprTimeMs)),
+    createRow(TEXT.cprTime, TEXT.cprDuration(arrest.cprTimeMs)),
     createOutcomeRow(arrest, context),
   ];
 }
 
 /** A single event has its time as value. Repeated events have their count as value. */
 export function createGroupRow({ label, events }, { callEvents, formatMinute }) {
-  const formatEventTime = (event) => formatMinute(event.occurredAt);
+  const formatEventTime = (event) => describeEventTime(event, formatMinute);
   const describeEvent = (event) => joinDetails(describeEventValues(callEvents, event), event.note);
   const firstTime = formatEventTime(events[0]);
   if (events.length === 1) return createRow(label, firstTime, [describeEvent(events[0])]);
@@ -69,15 +83,21 @@ function createRow(label, value, details = []) {
   return { label, value, details: details.filter(Boolean) };
 }
 
+/** Unless it was edited, the time of an event from before our care is when it was reported. */
+function describeEventTime(event, formatInstant) {
+  const time = formatInstant(event.occurredAt);
+  return event.isPriorToCare && !event.isTimeEdited ? TEXT.noted(time) : time;
+}
+
 function describeFirstRate(event, time) {
   if (event.isPriorToCare) return TEXT.alreadyRunning(time, formatRate(event));
   if (event.kind === 'titrate') return TEXT.firstLogged(time, formatRate(event));
   return TEXT.started(time, formatRate(event));
 }
 
-function createShockRow(shocks, { formatMinute }) {
+function createShockRow(shocks, { callEvents, formatMinute }) {
   if (shocks.length === 0) return createRow(TEXT.shocks, '0');
-  const firstTime = formatMinute(shocks[0].occurredAt);
+  const firstTime = describeEventTime(shocks[0], formatMinute);
   const lastEnergy = MESSAGES.cpr.describeValue(shocks.at(-1));
   const detail =
     shocks.length === 1
@@ -85,7 +105,9 @@ function createShockRow(shocks, { formatMinute }) {
       : joinDetails(TEXT.first(firstTime), lastEnergy && TEXT.last(lastEnergy));
   const priorCount = shocks.filter((shock) => shock.isPriorToCare).length;
   const priorDetail = priorCount > 0 && TEXT.priorCount(priorCount);
-  return createRow(TEXT.shocks, String(shocks.length), [detail, priorDetail]);
+  const hasDuplicate = shocks.some((shock) => isPossibleDuplicate(callEvents, shock));
+  const details = [detail, priorDetail, hasDuplicate && TEXT.includesDuplicate];
+  return createRow(TEXT.shocks, String(shocks.length), details);
 }
 
 function createEpinephrineRow(dose, { formatSecond }) {
@@ -94,7 +116,7 @@ function createEpinephrineRow(dose, { formatSecond }) {
     dose.amount !== null && formatDose(dose),
     dose.isPriorToCare && TEXT.priorToCare,
   );
-  return createRow(TEXT.firstEpinephrine, formatSecond(dose.occurredAt), [detail]);
+  return createRow(TEXT.firstEpinephrine, describeEventTime(dose, formatSecond), [detail]);
 }
 
 function createOutcomeRow({ outcome, endedAt }, { isActive, formatSecond }) {
