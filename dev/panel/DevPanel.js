@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { AppText, Button, CardList, ListRow, SwitchField } from '../../src/components';
 import { LIGHT_PALETTE, SPACING, TARGET_SIZE } from '../../src/constants';
 import { formatClockTime, SECOND_MS } from '../../src/domain/time';
+import { FrameContext } from '../../src/hooks/useFrame';
 import { PaletteContext } from '../../src/hooks/usePalette';
 import useServices, { ServicesContext } from '../../src/hooks/useServices';
 import WatchPreview from './WatchPreview';
@@ -15,32 +16,35 @@ const FAULT_SETTERS = {
   'Notifications denied': (services, isOn) => services.notifications.setDenied(isOn),
   'Printing fails': (services, isOn) => services.printer.setFailing(isOn),
 };
+const PANEL_FRAME = { isTextLarge: false };
 const LISTED_NOTIFICATION_COUNT = 3;
 
 export default function DevPanel({ services, onLoadSampleData }) {
   return (
     <ServicesContext value={services}>
       <PaletteContext value={LIGHT_PALETTE}>
-        <ScrollView
-          role="complementary"
-          aria-label="Dev panel"
-          style={styles.panel}
-          contentContainerStyle={styles.content}
-        >
-          <View style={styles.watch}>
-            <WatchPreview link={services.fakeWatchLink.watch} diameter={227} />
-          </View>
-          <CardList>
-            {Object.keys(FAULT_SETTERS).map((label) => (
-              <FaultSwitch key={label} label={label} />
-            ))}
-          </CardList>
-          <Button label="Load sample data" size="regular" onPress={onLoadSampleData} />
-          <AppText variant="caption" isCentered>
-            Replaces what is stored with a month of shifts.
-          </AppText>
-          <DeliveredNotifications />
-        </ScrollView>
+        <FrameContext value={PANEL_FRAME}>
+          <ScrollView
+            role="complementary"
+            aria-label="Dev panel"
+            style={styles.panel}
+            contentContainerStyle={styles.content}
+          >
+            <View style={styles.watch}>
+              <WatchPreview link={services.fakeWatchLink.watch} diameter={227} />
+            </View>
+            <CardList>
+              {Object.keys(FAULT_SETTERS).map((label) => (
+                <FaultSwitch key={label} label={label} />
+              ))}
+            </CardList>
+            <Button label="Load sample data" size="regular" onPress={onLoadSampleData} />
+            <AppText variant="caption" isCentered>
+              Replaces what is stored with a month of shifts.
+            </AppText>
+            <DeliveredNotifications />
+          </ScrollView>
+        </FrameContext>
       </PaletteContext>
     </ServicesContext>
   );

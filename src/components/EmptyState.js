@@ -5,7 +5,7 @@ import AppText from './AppText';
 import Button from './Button';
 import IconTile from './IconTile';
 
-/** Fills and centers in its parent. Wrap it in a Card for an outlined one. */
+/** Fills and centers in its parent. EmptyCard is the outlined variant. */
 export default function EmptyState({ icon, tone, title, message, actionLabel, onAction, style }) {
   return (
     <View style={[styles.container, style]}>

@@ -15,7 +15,7 @@ import {
   MIN_SIZE_LETTER_SPACING,
 } from './tileMetrics';
 
-const MIN_WIDE_TILE_WIDTH = 112;
+const MIN_WIDE_TILE_WIDTH = 100;
 
 /**
  * The face of an EventButton in a grid of `columns`; the caller makes it pressable. Its lower
@@ -29,8 +29,9 @@ export default function EventTile({ button, columns, statusText, statusIcon }) {
   const labelScale = Math.min(fontScale, MAX_FONT_SCALE.fixedSlot);
   const fontSize = getLabelFontSize(button.label, metrics, labelScale);
   const isMinSize = fontSize === MIN_FONT_SIZE;
+  const isNarrow = metrics.width < MIN_WIDE_TILE_WIDTH;
   // A narrow tile has room for either the icon or a status with a count.
-  const hasIcon = !(metrics.width < MIN_WIDE_TILE_WIDTH && statusText?.length > 'HH:mm'.length);
+  const hasIcon = !(isNarrow && statusText?.length > 'HH:mm'.length);
   const labelStyle = {
     fontSize,
     lineHeight: Math.round(fontSize * 1.2),
@@ -46,7 +47,12 @@ export default function EventTile({ button, columns, statusText, statusIcon }) {
           {isMinSize ? hyphenateLabel(button.label, metrics) : button.label}
         </AppText>
         {button.dosePreset && (
-          <AppText variant="captionStrong" isFixedSlot style={styles.shrinkable}>
+          <AppText
+            variant="captionStrong"
+            allowFontScaling={!isNarrow}
+            isFixedSlot
+            style={styles.shrinkable}
+          >
             {formatDose(button.dosePreset)}
           </AppText>
         )}

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../constants';
+import useFrame from '../hooks/useFrame';
 import AppText from './AppText';
 import Icon from './Icon';
 import IconTile from './IconTile';
@@ -22,6 +23,12 @@ export default function ListRow({
   style,
   ...touchableProps
 }) {
+  const { isTextLarge } = useFrame();
+  const valueText = Boolean(value) && (
+    <AppText color="onSurfaceVariant" style={!isTextLarge && styles.value}>
+      {value}
+    </AppText>
+  );
   const content = (
     <>
       {icon && <IconTile icon={icon} tone={tone} size={38} />}
@@ -34,12 +41,9 @@ export default function ListRow({
             {subtitle}
           </AppText>
         )}
+        {isTextLarge && valueText}
       </View>
-      {Boolean(value) && (
-        <AppText color="onSurfaceVariant" style={styles.value}>
-          {value}
-        </AppText>
-      )}
+      {!isTextLarge && valueText}
       {trailing}
     </>
   );

@@ -72,7 +72,7 @@ const createStyles = (palette) =>
     action: {
       alignSelf: 'stretch',
       justifyContent: 'center',
-      paddingHorizontal: 18,
+      paddingHorizontal: SPACING.page,
       borderLeftWidth: 1,
       borderLeftColor: palette.onFillOverlay,
     },

@@ -59,7 +59,7 @@ const styles = StyleSheet.create({
   trailing: {
     position: 'absolute',
     right: SPACING.medium,
-    maxWidth: '46%',
+    maxWidth: '42%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.small,

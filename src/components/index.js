@@ -10,6 +10,7 @@ export { default as Checkbox } from './Checkbox';
 export { default as ConfirmationDialog } from './ConfirmationDialog';
 export { default as Dialog } from './Dialog';
 export { default as Divider } from './Divider';
+export { default as EmptyCard } from './EmptyCard';
 export { default as EmptyState } from './EmptyState';
 export { default as ErrorText } from './ErrorText';
 export { default as EventDetailsFields } from './EventDetailsFields';

@@ -51,7 +51,7 @@ export default {
   epinephrine: 'Epinephrine',
   getPriorToCareLabel: (kind) =>
     kind === 'infusionStart' ? ALREADY_RUNNING : eventEntry.priorToCare,
-  drugCount: (count) => formatCount(count, 'medication'),
+  drugCount: (count) => (count === 0 ? 'None yet' : formatCount(count, 'medication')),
 
   describeEvent(event, previousRateEvent) {
     const title = isAlreadyRunning(event) ? ALREADY_RUNNING : EVENT_TITLES[event.kind];

@@ -40,7 +40,7 @@ export default memo(function CallHeader({ call }) {
   return (
     <ScreenHeader actions={actions}>
       <View style={styles.times}>
-        <CallTimer call={call} adjustsFontSizeToFit style={styles.timer} />
+        <CallTimer call={call} adjustsFontSizeToFit allowFontScaling={false} style={styles.timer} />
         <View style={styles.subtitle}>
           <AppText
             variant="caption"

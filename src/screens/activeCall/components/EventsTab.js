@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { Card, EmptyState } from '../../../components';
+import { EmptyCard } from '../../../components';
 import { SCREEN_NAMES, SPACING } from '../../../constants';
 import { getActiveLayout, getLayoutButtons } from '../../../domain/config';
 import { useConfigStore } from '../../../hooks/useStores';
@@ -48,14 +48,12 @@ function EmptyGrid({ layout }) {
   const navigation = useNavigation();
 
   return (
-    <Card isPadded={false} style={styles.emptyCard}>
-      <EmptyState
-        icon="grid-outline"
-        message={MESSAGES.activeCall.emptyGrid}
-        actionLabel={MESSAGES.activeCall.addButtons}
-        onAction={() => navigation.navigate(SCREEN_NAMES.layoutEditor, { layoutId: layout.id })}
-      />
-    </Card>
+    <EmptyCard
+      icon="grid-outline"
+      message={MESSAGES.activeCall.emptyGrid}
+      actionLabel={MESSAGES.activeCall.addButtons}
+      onAction={() => navigation.navigate(SCREEN_NAMES.layoutEditor, { layoutId: layout.id })}
+    />
   );
 }
 
@@ -63,5 +61,4 @@ const styles = StyleSheet.create({
   // Each cell has half a gap of padding, which the negative margin removes at the edges.
   scroll: { flex: 1, margin: -SPACING.small / 2 },
   grid: { flexDirection: 'row', flexWrap: 'wrap' },
-  emptyCard: { flex: 1 },
 });

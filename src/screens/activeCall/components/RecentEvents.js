@@ -70,7 +70,12 @@ const RecentEventRow = memo(function RecentEventRow({ event, value, height, onPr
         style={[styles.row, { height }]}
       >
         <View style={[styles.dot, { backgroundColor }]} />
-        <AppText variant="control" numberOfLines={1} isFixedSlot style={styles.label}>
+        <AppText
+          variant="control"
+          numberOfLines={1}
+          isFixedSlot
+          style={value ? styles.labelBeforeValue : styles.label}
+        >
           {event.label}
         </AppText>
         {Boolean(detail) && (
@@ -102,8 +107,9 @@ const styles = StyleSheet.create({
   },
   dot: { width: 10, height: 10, borderRadius: 5 },
   label: { flexShrink: 1 },
-  // A value has priority over the label, and the label over a note.
-  value: { flexShrink: 0, maxWidth: '48%', fontSize: 14 },
+  // Wide enough to tell drugs apart; a longer name yields to its value.
+  labelBeforeValue: { flexShrink: 0, maxWidth: '40%' },
+  value: { flexShrink: 1, fontSize: 14 },
   note: { flex: 1, fontSize: 14 },
   time: { flexShrink: 0, marginLeft: 'auto' },
 });

@@ -17,8 +17,10 @@ export default function CardiacArrestButton({ onPress }) {
     >
       <Icon name="heart" size={28} color="red" />
       <View style={styles.texts}>
-        <AppText variant="tile">{cardiacArrest}</AppText>
-        <AppText variant="captionStrong" color="red">
+        <AppText variant="tile" isFixedSlot>
+          {cardiacArrest}
+        </AppText>
+        <AppText variant="captionStrong" color="red" isFixedSlot>
           {cardiacArrestDetail}
         </AppText>
       </View>

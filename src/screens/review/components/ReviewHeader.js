@@ -5,7 +5,7 @@ import { isDateDifferent } from '../../../domain/review/timelineRows';
 import { formatShortTime, formatUtcOffset, formatWithPattern } from '../../../domain/time';
 import useTimeFormat from '../../../hooks/useTimeFormat';
 import { MESSAGES } from '../../../i18n';
-import { joinDetails } from '../../../i18n/grammar';
+import { joinUnbreakable } from '../../../i18n/grammar';
 import useCallMenu from '../hooks/useCallMenu';
 import useExportMenu from '../hooks/useExportMenu';
 
@@ -14,8 +14,9 @@ export default memo(function ReviewHeader({ call }) {
   const { isExporting, openExportMenu } = useExportMenu(call.id);
   const openCallMenu = useCallMenu(call);
 
-  const subtitle = joinDetails(
-    formatCallPeriod(call, timeFormat),
+  const subtitle = joinUnbreakable(
+    formatDateRange(call.startedAt, call.endedAt ?? call.startedAt, timeFormat),
+    formatTimeRange(call, timeFormat),
     formatUtcOffset(call.utcOffsetMinutes),
   );
   const actions = (
@@ -37,13 +38,13 @@ export default memo(function ReviewHeader({ call }) {
   return <ScreenHeader title={call.label} subtitle={subtitle} actions={actions} />;
 });
 
-/** Returns "Jan 8 · 09:14–10:20", "Jan 8 · 09:14–now" or "Jan 8–9 · 23:40–00:25". */
-function formatCallPeriod({ startedAt, endedAt }, timeFormat) {
-  const dates = formatDateRange(startedAt, endedAt ?? startedAt, timeFormat);
+/** Returns "09:14–10:20" or "09:14–now". */
+function formatTimeRange({ startedAt, endedAt }, timeFormat) {
   const endTime = endedAt ? formatShortTime(endedAt, timeFormat) : MESSAGES.review.now;
-  return joinDetails(dates, `${formatShortTime(startedAt, timeFormat)}–${endTime}`);
+  return `${formatShortTime(startedAt, timeFormat)}–${endTime}`;
 }
 
+/** Returns "Jan 8", "Jan 8–9" or "Jan 31–Feb 1". */
 function formatDateRange(startedAt, endedAt, timeFormat) {
   const startDate = formatWithPattern(startedAt, 'MMM D', timeFormat);
   if (!isDateDifferent(startedAt, endedAt, timeFormat)) return startDate;

@@ -1,7 +1,8 @@
 import { SectionList, StyleSheet, View } from 'react-native';
 
-import { AppText, Card, EmptyState, Icon } from '../../../components';
+import { AppText, EmptyCard, Icon } from '../../../components';
 import { BORDER_WIDTH, CATEGORY_ICONS, RADIUS, SPACING } from '../../../constants';
+import useFrame from '../../../hooks/useFrame';
 import { useClockStore, useConfigStore } from '../../../hooks/useStores';
 import useStyleSheet from '../../../hooks/useStyleSheet';
 import { MESSAGES } from '../../../i18n';
@@ -29,11 +30,7 @@ export default function SummaryTab({ record }) {
   const sections = createSummarySections(record, { nowMs, settings });
 
   if (sections.length === 0) {
-    return (
-      <Card style={styles.emptyCard}>
-        <EmptyState icon="reader-outline" {...MESSAGES.review.emptyStates.summary} />
-      </Card>
-    );
+    return <EmptyCard icon="reader-outline" {...MESSAGES.review.emptyStates.summary} />;
   }
 
   // A card is drawn in three parts so that the rows inside it are virtualized.
@@ -67,10 +64,11 @@ function CardHeader({ name, title }) {
 
 function SummaryRow({ label, details, value }) {
   const styles = useStyleSheet(createStyles);
+  const { isTextLarge } = useFrame();
 
   return (
-    <View accessible style={[styles.cardPart, styles.row]}>
-      <View style={styles.texts}>
+    <View accessible style={[styles.cardPart, isTextLarge ? styles.stackedRow : styles.row]}>
+      <View style={!isTextLarge && styles.texts}>
         <AppText style={styles.label}>{label}</AppText>
         {details.map((detail) => (
           <AppText key={detail} variant="caption" color="onSurfaceMuted">
@@ -78,7 +76,7 @@ function SummaryRow({ label, details, value }) {
           </AppText>
         ))}
       </View>
-      <AppText variant="rowTitle" style={styles.value}>
+      <AppText variant="rowTitle" style={!isTextLarge && styles.value}>
         {value}
       </AppText>
     </View>
@@ -87,7 +85,6 @@ function SummaryRow({ label, details, value }) {
 
 const createStyles = (palette) =>
   StyleSheet.create({
-    emptyCard: { flex: 1 },
     cardPart: {
       flexDirection: 'row',
       alignItems: 'center',
@@ -106,6 +103,7 @@ const createStyles = (palette) =>
       borderTopRightRadius: RADIUS.card,
     },
     row: { paddingVertical: 5 },
+    stackedRow: { flexDirection: 'column', alignItems: 'stretch', gap: 0, paddingVertical: 10 },
     footer: {
       height: RADIUS.card,
       marginBottom: SPACING.small,

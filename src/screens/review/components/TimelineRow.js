@@ -7,6 +7,7 @@ import { MAX_FONT_SCALE, SPACING, TARGET_SIZE } from '../../../constants';
 import { getToneName } from '../../../domain/colors';
 import { getEventMarks } from '../../../domain/review/timelineRows';
 import { formatClockTime } from '../../../domain/time';
+import useFrame from '../../../hooks/useFrame';
 import usePalette from '../../../hooks/usePalette';
 import { useCallStore } from '../../../hooks/useStores';
 import useStyleSheet from '../../../hooks/useStyleSheet';
@@ -25,7 +26,7 @@ const MARK_BADGES = {
 };
 
 const NO_BREAK_SPACE = '\u00A0';
-const TIME_COLUMN_WIDTHS = { twentyFourHour: 66, twelveHour: 92 };
+const TIME_COLUMN_WIDTHS = { twentyFourHour: 66, twelveHour: 80 };
 
 export default memo(function TimelineRow({
   call,
@@ -37,6 +38,7 @@ export default memo(function TimelineRow({
 }) {
   const styles = useStyleSheet(createStyles);
   const acceptTap = useTapGuard();
+  const { isTextLarge } = useFrame();
 
   // Values and marks depend on earlier events. Selecting them keeps those events out of the props.
   const selectEvents = (state) => state.records[call.id]?.events ?? [];
@@ -56,14 +58,15 @@ export default memo(function TimelineRow({
           aria-label={TEXT.editLabel(event.label)}
           accessibilityHint={[time, ...details, ...badges.map(({ label }) => label)].join(', ')}
           onPress={() => onEdit(event)}
-          style={styles.event}
+          style={isTextLarge ? styles.stackedEvent : styles.event}
         >
           <TimeColumn
             time={time}
             offset={formatEventOffset(call, event)}
             use24h={timeFormat.use24h}
+            style={isTextLarge ? styles.inlineTimes : styles.times}
           />
-          <EventMarker color={event.color} />
+          {!isTextLarge && <EventMarker color={event.color} />}
           <EventTexts event={event} details={details} badges={badges} />
         </Touchable>
         <Touchable
@@ -81,14 +84,14 @@ export default memo(function TimelineRow({
   );
 });
 
-function TimeColumn({ time, offset, use24h }) {
+function TimeColumn({ time, offset, use24h, style }) {
   const styles = useStyleSheet(createStyles);
   const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE.fixedSlot);
   const width = use24h ? TIME_COLUMN_WIDTHS.twentyFourHour : TIME_COLUMN_WIDTHS.twelveHour;
 
   return (
-    <View style={[styles.times, { minWidth: width * fontScale }]}>
-      <AppText variant="control" isFixedSlot>
+    <View style={[style, { minWidth: width * fontScale }]}>
+      <AppText variant={use24h ? 'control' : 'captionStrong'} isFixedSlot>
         {time}
       </AppText>
       <AppText variant="caption" color="onSurfaceMuted" isFixedSlot>
@@ -145,6 +148,13 @@ const createStyles = (palette) =>
     },
     row: { flexDirection: 'row', minHeight: TARGET_SIZE.gloved },
     event: { flex: 1, flexDirection: 'row', gap: SPACING.small, paddingLeft: SPACING.page },
+    stackedEvent: { flex: 1, paddingLeft: SPACING.page, paddingTop: SPACING.page },
+    inlineTimes: {
+      flexDirection: 'row',
+      alignItems: 'baseline',
+      gap: SPACING.small,
+      marginBottom: -8,
+    },
     times: { justifyContent: 'center' },
     marker: { width: 14, alignItems: 'center', justifyContent: 'center' },
     line: { position: 'absolute', top: 0, bottom: 0, width: 2, backgroundColor: palette.outline },
