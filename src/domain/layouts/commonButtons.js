@@ -43,7 +43,7 @@ export const COMMON_BUTTON_GROUPS = {
     { label: 'Tourniquet', category: 'procedure', color: red },
     { label: 'Wound packing', category: 'procedure' },
     { label: 'Pelvic binder', category: 'procedure' },
-    { label: 'Needle decompression', category: 'procedure' },
+    { label: 'Needle decomp', category: 'procedure' },
     { label: 'Finger thoracostomy', category: 'procedure' },
     { label: 'Chest tube', category: 'procedure' },
     { label: 'Cervical collar', category: 'intervention' },
