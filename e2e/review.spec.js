@@ -1,21 +1,18 @@
 const { expect, test } = require('@playwright/test');
 
-const { getControl, openFreshApp, openSampleApp, tapControl } = require('./support/app');
-
-async function tapControls(page, ...names) {
-  for (const name of names) await tapControl(page, name);
-}
+const {
+  getControl,
+  openFreshApp,
+  openSampleApp,
+  shareReport,
+  tapControl,
+  tapControls,
+} = require('./support/app');
 
 async function logFreeText(page, text) {
   await tapControl(page, 'Free text');
   await getControl(page, 'Event', 'textbox').fill(text);
   await tapControl(page, 'Save');
-}
-
-/** Shares the open call, and returns the body of the HTML that the printer service received. */
-async function shareReport(page) {
-  await tapControls(page, 'Print or share', 'Share PDF');
-  return page.getByTitle('Report').contentFrame().locator('body');
 }
 
 /**

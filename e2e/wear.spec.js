@@ -2,22 +2,11 @@ const { expect, test } = require('@playwright/test');
 
 const { getControl, openSampleApp, PANEL_VIEWPORT, tapControl } = require('./support/app');
 const { getCenter, performTouch } = require('./support/touch');
+const { tapWatchControl, waitForWatchControl } = require('./support/watch');
 
-const DOUBLE_TAP_INTERVAL_MS = 300;
 const MIN_TARGET_SIZE = 48;
 
 test.use({ viewport: PANEL_VIEWPORT });
-
-/** A watch control ignores touches for DOUBLE_TAP_INTERVAL_MS after it appears. */
-async function waitForWatchControl(watch, name) {
-  await expect(getControl(watch, name)).toBeVisible();
-  await watch.page().waitForTimeout(DOUBLE_TAP_INTERVAL_MS);
-  return getControl(watch, name);
-}
-
-async function tapWatchControl(watch, name) {
-  await (await waitForWatchControl(watch, name)).tap();
-}
 
 async function openWatchCall(page, diameter = 227) {
   await openSampleApp(page);

@@ -11,6 +11,10 @@ function tapControl(page, name, role) {
   return getControl(page, name, role).tap();
 }
 
+async function tapControls(page, ...names) {
+  for (const name of names) await tapControl(page, name);
+}
+
 /** Opens a fresh install and accepts the disclaimer. */
 async function openFreshApp(page) {
   await page.goto('/?panel=0');
@@ -27,4 +31,18 @@ async function openSampleApp(page) {
   await page.setViewportSize(viewport);
 }
 
-module.exports = { getControl, openFreshApp, openSampleApp, PANEL_VIEWPORT, tapControl };
+/** Shares the open call, and returns the body of the HTML that the printer service received. */
+async function shareReport(page) {
+  await tapControls(page, 'Print or share', 'Share PDF');
+  return page.getByTitle('Report').contentFrame().locator('body');
+}
+
+module.exports = {
+  getControl,
+  openFreshApp,
+  openSampleApp,
+  PANEL_VIEWPORT,
+  shareReport,
+  tapControl,
+  tapControls,
+};
