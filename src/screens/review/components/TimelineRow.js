@@ -85,7 +85,6 @@ export default memo(function TimelineRow({
 });
 
 function TimeColumn({ time, offset, use24h, style }) {
-  const styles = useStyleSheet(createStyles);
   const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE.fixedSlot);
   const width = use24h ? TIME_COLUMN_WIDTHS.twentyFourHour : TIME_COLUMN_WIDTHS.twelveHour;
 
