@@ -3,6 +3,7 @@ module.exports = [
     name: 'cpr',
     dataset: 'arrestCall',
     async run({ advanceClock, captureState, tap }) {
+      await tap('Events');
       await captureState('strip', 'Cycle 3');
       await tap('CPR');
       await captureState('running', '1:23');

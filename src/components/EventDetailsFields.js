@@ -3,8 +3,8 @@ import { StyleSheet } from 'react-native';
 import { TARGET_SIZE } from '../constants';
 import { LIMITS } from '../domain/limits';
 import { MESSAGES } from '../i18n';
-import EarlyTimeActions from './EarlyTimeActions';
 import LabeledInput from './LabeledInput';
+import OutsideTimeActions from './OutsideTimeActions';
 import SwitchField from './SwitchField';
 import TimeField from './TimeField';
 
@@ -24,7 +24,7 @@ export default function EventDetailsFields({
     <>
       {hasTime && (
         <TimeField label={messages.time} input={form.time} hint={hint}>
-          {form.isBeforeCallStart && <EarlyTimeActions form={form} hasNote={hasNote} />}
+          <OutsideTimeActions form={form} hasNote={hasNote} />
         </TimeField>
       )}
       {hasNote && (

@@ -84,8 +84,20 @@ export default function useEventForm(target) {
     time.commitTime(validTimeMs - time.timeMs);
   }
 
-  function moveCallStart() {
-    const times = { startedAtMs: time.timeMs, endedAtMs: getBounds().maxMs };
+  /** Returns 'start' or 'end' if moving that bound of the call would admit the rejected time. */
+  function getExceededBound() {
+    if (!time.isOutOfRange || time.timeMs > clock.getNowMs()) return null;
+    const { minMs, maxMs } = getBounds();
+    if (time.timeMs < minMs) return 'start';
+    return time.timeMs > maxMs ? 'end' : null;
+  }
+
+  function extendCall() {
+    const { minMs, maxMs } = getBounds();
+    const times = {
+      startedAtMs: Math.min(minMs, time.timeMs),
+      endedAtMs: Math.max(maxMs, time.timeMs),
+    };
     setSaveError(calls.getState().setCallTimes(callId, times).error ?? null);
     time.commitTime();
   }
@@ -113,9 +125,9 @@ export default function useEventForm(target) {
     timeFormat,
     time,
     timeShiftMs: time.timeMs - initialMs,
-    isBeforeCallStart: Boolean(time.error) && time.timeMs < getBounds().minMs,
+    exceededBound: getExceededBound(),
     moveTimeToNote,
-    moveCallStart,
+    extendCall,
     note,
     setNote,
     noteError,

@@ -39,6 +39,7 @@ export default function useTimeInput({ initialMs, getBounds, timeFormat, validat
     timeMs,
     text: typedText ?? formatClockTime(timeMs, timeFormat),
     error: error && formatError(error, timeFormat),
+    isOutOfRange: error?.code === 'timeOutOfRange',
     isDirty: typedText !== null || timeMs !== initialMs,
     commitTime,
     setText(text) {

@@ -3,6 +3,7 @@ import { LIMITS } from '../limits';
 import { memoizeByReference } from '../memoize';
 import { accept, reject } from '../result';
 import { foldText, normalizeText, parseRequiredText } from '../text';
+import { DRUG_ALIASES } from './aliases';
 import { isDoseEvent } from './drafts';
 import { parseChoice } from './units';
 
@@ -79,10 +80,14 @@ export function sortDrugs(drugs) {
   );
 }
 
-/** Returns the drugs whose name contains query, ignoring case and accents. */
+/** Matches query anywhere in a name or at the start of an alias, ignoring case and accents. */
 export function searchDrugs(drugs, query) {
   const foldedQuery = foldText(query);
-  return drugs.filter((drug) => getFoldedName(drug).includes(foldedQuery));
+  return drugs.filter((drug) => {
+    const name = getFoldedName(drug);
+    const aliases = DRUG_ALIASES.get(name) ?? [];
+    return name.includes(foldedQuery) || aliases.some((alias) => alias.startsWith(foldedQuery));
+  });
 }
 
 /** Returns the drug with this name, ignoring case and outer spaces, or null. */

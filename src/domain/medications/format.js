@@ -9,7 +9,8 @@ export function formatQuantity(quantity) {
 
 /** Returns, for example, "50 mcg IV". route is optional; amount must not be null. */
 export function formatDose({ amount, unit, route }) {
-  return [formatQuantity(amount), unit, route].filter(Boolean).join(' ');
+  const unitText = amount === 1 && unit === 'units' ? 'unit' : unit;
+  return [formatQuantity(amount), unitText, route].filter(Boolean).join(' ');
 }
 
 export function formatRate({ rate, rateUnit }) {

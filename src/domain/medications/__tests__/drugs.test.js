@@ -144,3 +144,13 @@ test('search ignores case and accents', () => {
 
   expect(searchDrugs([FENTANYL, ketamine], ' KETA')).toEqual([ketamine]);
 });
+
+test.each([
+  ['TXA', 'Tranexamic acid'],
+  ['levo', 'Norepinephrine'],
+  ['adrenaline', 'Epinephrine'],
+])('a search for the alias "%s" finds only %s', (query, expectedName) => {
+  const drugs = ['Epinephrine', 'Norepinephrine', 'Tranexamic acid'].map((name) => ({ name }));
+
+  expect(searchDrugs(drugs, query)).toEqual([{ name: expectedName }]);
+});

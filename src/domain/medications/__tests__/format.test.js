@@ -19,6 +19,10 @@ test.each([
   expect(formatDose({ amount: 50, unit: 'mcg', route })).toBe(expected);
 });
 
+test('formats one unit in the singular', () => {
+  expect(formatDose({ amount: 1, unit: 'units' })).toBe('1 unit');
+});
+
 test.each([
   [{ rate: 8, rateUnit: 'mcg/min' }, '4 → 8 mcg/min'],
   [{ rate: 0.1, rateUnit: 'mcg/kg/min' }, '4 mcg/min → 0.1 mcg/kg/min'],

@@ -3,6 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { renderActiveCall, TEST_START_TIME } from '../../../../dev/testing/renderApp';
 
 const EARLY_TIME = '2027-01-08T13:48:00.000Z';
+const LATE_TIME = '2027-01-08T14:02:20.000Z';
 
 const getButton = (name) => screen.getByRole('button', { name });
 
@@ -38,8 +39,27 @@ test('a call that was started late can be extended to an earlier event', async (
   ]);
 });
 
-test('a time in the future does not offer to move the call start', async () => {
+test('a call that was ended early can be extended to a later event', async () => {
+  const { user, advanceTime, readStoredRecords } = await renderActiveCall({ buttons: ['Landed'] });
+  for (const name of ['End call', 'End call', 'Add event', 'Landed'])
+    await user.press(getButton(name));
+  await advanceTime(30_000);
+  fireEvent.changeText(screen.getByLabelText('Time'), '14:02:20');
+  await user.press(getButton('Save'));
+
+  await user.press(getButton('Move call end'));
+  await user.press(getButton('Save'));
+
+  expect(await readStoredRecords()).toMatchObject([
+    {
+      call: { startedAt: TEST_START_TIME, endedAt: LATE_TIME },
+      events: [{ occurredAt: LATE_TIME }],
+    },
+  ]);
+});
+
+test('a time in the future does not offer to extend the call', async () => {
   await renderRejectedTime('1410');
 
-  expect(screen.queryByText('Move call start')).not.toBeOnTheScreen();
+  expect(screen.queryByText(/^Move call/)).not.toBeOnTheScreen();
 });
