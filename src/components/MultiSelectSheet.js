@@ -1,5 +1,6 @@
 import { Fragment, memo, useCallback, useState } from 'react';
 
+import useDeferredItems from '../hooks/useDeferredItems';
 import useOverlays from '../hooks/useOverlays';
 import { formatError, MESSAGES } from '../i18n';
 import Badge from './Badge';
@@ -25,6 +26,8 @@ export default function MultiSelectSheet({
   const { closeSheet } = useOverlays();
   const [selectedItems, setSelectedItems] = useState([]);
   const [error, setError] = useState(null);
+  const mountedItems = useDeferredItems(sections.flatMap((section) => section.items));
+  const isMounted = (item) => mountedItems.includes(item);
 
   const toggleItem = useCallback((item) => {
     setError(null);
@@ -54,7 +57,7 @@ export default function MultiSelectSheet({
         <Fragment key={section.title}>
           <SectionLabel label={section.title} />
           <CardList>
-            {section.items.map((item) => (
+            {section.items.filter(isMounted).map((item) => (
               <SelectableRow
                 key={item.label}
                 item={item}

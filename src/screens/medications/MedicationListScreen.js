@@ -8,6 +8,7 @@ import {
 } from '../../components';
 import { CATEGORY_ICONS } from '../../constants';
 import { sortDrugs } from '../../domain/medications/drugs';
+import useDeferredItems from '../../hooks/useDeferredItems';
 import useOverlays from '../../hooks/useOverlays';
 import { useConfigStore } from '../../hooks/useStores';
 import { MESSAGES } from '../../i18n';
@@ -18,6 +19,7 @@ import { formatDrugUnits, getDrugIcon } from './drugDisplay';
 export default function MedicationListScreen() {
   const messages = MESSAGES.medications.list;
   const drugs = useConfigStore((state) => state.drugs);
+  const mountedDrugs = useDeferredItems(sortDrugs(drugs));
   const { openSheet } = useOverlays();
 
   const header = (
@@ -46,7 +48,7 @@ export default function MedicationListScreen() {
         />
       ) : (
         <CardList>
-          {sortDrugs(drugs).map((drug) => (
+          {mountedDrugs.map((drug) => (
             <ListRow
               key={drug.id}
               icon={getDrugIcon(drug)}

@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { createLabels } from '../../../domain/layouts/__tests__/createTestConfig';
 import { getButton, getTileLabels, renderLayoutEditor, runTileAction } from './renderLayouts';
 
-const getCheckbox = (name) => screen.getByRole('checkbox', { name });
+const findCheckbox = (name) => screen.findByRole('checkbox', { name });
 
 test('the column count is stored', async () => {
   const { user, readStoredConfig } = await renderLayoutEditor({ buttons: ['A'] });
@@ -47,8 +47,8 @@ describe('Pick from common buttons', () => {
   async function pickTwoButtons(buttons) {
     const { user } = await renderLayoutEditor({ buttons });
     await user.press(getButton('Pick from common buttons'));
-    await user.press(getCheckbox('IO access'));
-    await user.press(getCheckbox('Intubation'));
+    await user.press(await findCheckbox('IO access'));
+    await user.press(await findCheckbox('Intubation'));
     await user.press(getButton('Add 2 buttons'));
   }
 
@@ -70,6 +70,6 @@ describe('Pick from common buttons', () => {
 
     await user.press(getButton('Pick from common buttons'));
 
-    expect(getCheckbox('Intubation')).toBeDisabled();
+    expect(await findCheckbox('Intubation')).toBeDisabled();
   });
 });

@@ -17,6 +17,25 @@ test('the list starts empty', async () => {
   expect(screen.getByText('No medications yet')).toBeOnTheScreen();
 });
 
+describe('a list of 60 drugs', () => {
+  const drugs = Array.from({ length: 60 }, (_, index) => ({ name: `Drug ${index}` }));
+  const countRows = () => screen.getAllByText(/^Drug \d+$/).length;
+
+  test('mounts only one screen of rows at first', async () => {
+    await openList({ drugs });
+
+    expect(countRows()).toBeLessThan(20);
+  });
+
+  test('mounts every row once the screen has opened', async () => {
+    const { advanceTime } = await openList({ drugs });
+
+    await advanceTime(300);
+
+    expect(countRows()).toBe(60);
+  });
+});
+
 test('a new drug is stored with its default units', async () => {
   const app = await openList();
 
@@ -106,7 +125,7 @@ describe('common medications', () => {
   test('the selection is added', async () => {
     const app = await openList();
 
-    await app.pressControl('Pick from common medications');
+    await app.pressAndWait('Pick from common medications');
     await app.pressControl('Heparin', 'checkbox');
     await app.pressControl('Rocuronium', 'checkbox');
     await app.pressAndWait('Add 2 medications');

@@ -3,10 +3,13 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText, Icon, SectionLabel, Touchable } from '../../../components';
 import { getLabelFontSize, getTileMetrics } from '../../../components/tileMetrics';
 import { BORDER_WIDTH, getTintStyle, RADIUS, SPACING, TARGET_SIZE } from '../../../constants';
+import useDeferredItems from '../../../hooks/useDeferredItems';
 import useFrame from '../../../hooks/useFrame';
 import useStyleSheet from '../../../hooks/useStyleSheet';
 import { MESSAGES } from '../../../i18n';
 import { formatDrugUnits } from '../drugDisplay';
+
+const COLUMN_COUNT = 2;
 
 /** A labeled two-column grid of drugs. Renders nothing when `drugs` is empty. */
 export default function DrugTileSection({
@@ -18,8 +21,9 @@ export default function DrugTileSection({
   onSelect,
 }) {
   const styles = useStyleSheet(createStyles);
-  const metrics = { ...getTileMetrics(useFrame().contentWidth, 2), maxFontSize: 16 };
+  const metrics = { ...getTileMetrics(useFrame().contentWidth, COLUMN_COUNT), maxFontSize: 16 };
   const { fontScale } = useWindowDimensions();
+  const mountedDrugs = useDeferredItems(drugs, COLUMN_COUNT);
   if (drugs.length === 0) return null;
 
   function renderTile(drug) {
@@ -56,7 +60,7 @@ export default function DrugTileSection({
   return (
     <View style={styles.section}>
       <SectionLabel label={label} />
-      <View style={styles.grid}>{drugs.map(renderTile)}</View>
+      <View style={styles.grid}>{mountedDrugs.map(renderTile)}</View>
     </View>
   );
 }

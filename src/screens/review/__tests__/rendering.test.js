@@ -1,3 +1,5 @@
+import { screen } from '@testing-library/react-native';
+
 import Checkbox from '../../../components/Checkbox';
 import {
   createButtonEntry,
@@ -34,4 +36,14 @@ test('a timeline of 600 events renders only its first rows', async () => {
   await renderReview(Array.from({ length: 600 }, (_, index) => createButtonEntry(index, 'Vitals')));
 
   expect(getRowLabels()).toHaveLength(10);
+});
+
+test('a summary of 100 different events renders only its first rows', async () => {
+  await renderReview(
+    Array.from({ length: 100 }, (_, index) => createButtonEntry(index, `Task ${index}`)),
+  );
+
+  await pressControl('tab', 'Summary');
+
+  expect(screen.getAllByText(/^Task \d+$/).length).toBeLessThan(30);
 });
