@@ -41,7 +41,7 @@ function CompactCallBanner({ call, topInset }) {
             <CallTimer call={call} variant="action" color="green" />
           </>
         }
-        onPress={() => openActiveCall()}
+        onPress={openActiveCall}
       />
     </View>
   );

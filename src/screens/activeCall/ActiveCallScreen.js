@@ -16,28 +16,30 @@ import EventsTab from './components/EventsTab';
 
 const TAB_PANELS = { events: EventsTab, meds: MedsTab, cpr: CprPanel };
 
-export default function ActiveCallScreen({ navigation, route }) {
+export default function ActiveCallScreen() {
   const call = useCallStore(selectActiveCall);
-  const { calls } = useStores();
-  const [initialTab] = useState(() => getInitialTab(selectActiveRecord(calls.getState())));
-  const tab = route.params?.tab ?? initialTab;
-  const selectTab = (nextTab) => navigation.setParams({ tab: nextTab });
-  const TabPanel = TAB_PANELS[tab];
 
   // The screen outlives its call for the duration of the closing transition.
-  if (!call) return <ScreenContainer />;
+  return call ? <ActiveCall key={call.id} call={call} /> : <ScreenContainer />;
+}
+
+function ActiveCall({ call }) {
+  const { calls } = useStores();
+  // Not a route parameter, because changing one re-renders the whole navigator.
+  const [tab, setTab] = useState(() => getInitialTab(selectActiveRecord(calls.getState())));
+  const TabPanel = TAB_PANELS[tab];
 
   const header = (
     <>
       <CallHeader call={call} />
-      <BannerSlot isCprTab={tab === 'cpr'} onOpenCpr={() => selectTab('cpr')} />
-      <CallTabs tab={tab} onChange={selectTab} />
+      <BannerSlot isCprTab={tab === 'cpr'} onOpenCpr={() => setTab('cpr')} />
+      <CallTabs tab={tab} onChange={(nextTab) => setTab(nextTab)} />
     </>
   );
   const footer = <CallFooter call={call} isEventsTab={tab === 'events'} />;
 
   return (
-    <ScreenContainer key={call.id} gap={SPACING.small} header={header} footer={footer}>
+    <ScreenContainer gap={SPACING.small} header={header} footer={footer}>
       <View role="tabpanel" style={styles.panel}>
         <TabPanel />
       </View>
@@ -46,7 +48,7 @@ export default function ActiveCallScreen({ navigation, route }) {
 }
 
 function getInitialTab(record) {
-  return record && isArrestOngoing(record.cprSession) ? 'cpr' : 'events';
+  return isArrestOngoing(record.cprSession) ? 'cpr' : 'events';
 }
 
 const styles = StyleSheet.create({

@@ -25,9 +25,11 @@ export function groupEntries(entries) {
   return [...sectionsByKey.values()];
 }
 
-function getSectionKey({ isUnreadable, status, startedAt, utcOffsetMinutes }) {
-  if (isUnreadable) return 'unreadable';
-  if (status === 'active') return 'active';
-  const date = new Date(Date.parse(startedAt) + utcOffsetMinutes * MINUTE_MS);
-  return `${date.getUTCFullYear()}-${date.getUTCMonth() + 1}`;
-}
+const getSectionKey = memoizeByReference(
+  ({ isUnreadable, status, startedAt, utcOffsetMinutes }) => {
+    if (isUnreadable) return 'unreadable';
+    if (status === 'active') return 'active';
+    const date = new Date(Date.parse(startedAt) + utcOffsetMinutes * MINUTE_MS);
+    return `${date.getUTCFullYear()}-${date.getUTCMonth() + 1}`;
+  },
+);

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 
 import { Badge, ListRow } from '../../../components';
 import { SCREEN_NAMES } from '../../../constants';
@@ -18,7 +19,7 @@ const APPEARANCE_BY_STATUS = {
 };
 
 /** The row of an IndexEntry, which opens Call Review. Other props go to the ListRow. */
-export default function CallRow({ entry, ...rowProps }) {
+export default memo(function CallRow({ entry, ...rowProps }) {
   const navigation = useNavigation();
   const Row = entry.isUnreadable ? UnreadableCallRow : ReadableCallRow;
 
@@ -30,7 +31,7 @@ export default function CallRow({ entry, ...rowProps }) {
       {...rowProps}
     />
   );
-}
+});
 
 function UnreadableCallRow({ entry, ...rowProps }) {
   const { rowTitle, rowSubtitle } = MESSAGES.recovery.unreadableCall;

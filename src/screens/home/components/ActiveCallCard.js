@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText, CallTimer, Icon, Touchable } from '../../../components';
@@ -25,9 +26,24 @@ export default function ActiveCallCard() {
   return (
     <Touchable
       aria-label={`${common.callInProgress}, ${detail}, ${home.returnToCall}`}
-      onPress={() => openActiveCall()}
+      onPress={openActiveCall}
       style={styles.card}
     >
+      <CallStatus call={record.call} />
+      <AppText variant="caption" color="onSurfaceVariant">
+        {detail}
+      </AppText>
+    </Touchable>
+  );
+}
+
+// Home stays mounted under Active Call, so the card re-renders on each tap there.
+const CallStatus = memo(function CallStatus({ call }) {
+  const styles = useStyleSheet(createStyles);
+  const { common, home } = MESSAGES;
+
+  return (
+    <>
       <View style={styles.row}>
         <View style={styles.statusDot} />
         <AppText variant="control" color="green" isFixedSlot style={styles.filling}>
@@ -36,18 +52,15 @@ export default function ActiveCallCard() {
         <CprCountdown />
       </View>
       <View style={styles.row}>
-        <CallTimer call={record.call} style={styles.filling} />
+        <CallTimer call={call} style={styles.filling} />
         <AppText variant="control" color="green" isFixedSlot>
           {home.returnToCall}
         </AppText>
         <Icon name="chevron-forward" color="green" />
       </View>
-      <AppText variant="caption" color="onSurfaceVariant">
-        {detail}
-      </AppText>
-    </Touchable>
+    </>
   );
-}
+});
 
 const createStyles = (palette) =>
   StyleSheet.create({

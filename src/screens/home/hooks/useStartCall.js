@@ -20,7 +20,7 @@ export default function useStartCall() {
 
   function openNewCall(startedAtMs) {
     calls.getState().startCall(startedAtMs);
-    openActiveCall('events');
+    openActiveCall();
   }
 
   function startCall(tapTimeMs) {
@@ -38,7 +38,7 @@ export default function useStartCall() {
     const { cycleSeconds } = config.getState().settings;
     calls.getState().startCall(tapTimeMs);
     logEvent(createCprDraft('start', { cycleSeconds }), tapTimeMs);
-    openActiveCall('cpr');
+    openActiveCall();
   }
 
   return { startCall, startCardiacArrest };
