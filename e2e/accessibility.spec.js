@@ -22,8 +22,9 @@ function configureLabelInNameCheck() {
   function evaluate(element, _options, virtualNode) {
     const normalizeText = (text) => text.replace(/\s+/g, ' ').trim().toLowerCase();
     const name = normalizeText(window.axe.commons.text.accessibleTextVirtual(virtualNode));
-    const lines = element.innerText.replaceAll('-\n', '').split('\n').map(normalizeText);
-    return lines.some((line) => line !== '' && name.includes(line));
+    // Hyphenated words are rejoined, and a line that holds only an icon is not text.
+    const lines = element.innerText.replaceAll('-\n', '').match(/^.*\w.*$/gm);
+    return lines === null || lines.some((line) => name.includes(normalizeText(line)));
   }
   window.axe.configure({ checks: [{ id: 'label-content-name-mismatch', evaluate }] });
 }

@@ -2,10 +2,12 @@ module.exports = [
   {
     name: 'active-call',
     dataset: 'traumaCall',
-    async run({ captureState, fill, longPress, tap }) {
+    async run({ advanceClock, captureState, fill, longPress, tap }) {
       await captureState('events', 'Hold a button');
       await tap('Chest tube');
       await captureState('undo-toast', 'Undo');
+      await tap(/^Fentanyl/, /^Fentanyl/);
+      await captureState('duplicate', 'Possible duplicate');
       await tap('Suction', 'Undo');
       await captureState('undone', 'Removed');
       await longPress('Intubation');
@@ -24,7 +26,10 @@ module.exports = [
       await captureState('end-call', 'End this call?');
       await tap('Cancel', 'Timeline');
       await captureState('timeline', 'to go');
-      await tap('Back', 'Back');
+      await tap('Back');
+      await advanceClock(3 * 3600);
+      await captureState('inactivity', 'New patient?');
+      await tap('Back');
       await captureState('home', 'Call in progress');
       await tap(/^Start call/);
       await captureState('end-current-call', 'End current call?');

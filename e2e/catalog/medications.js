@@ -11,7 +11,9 @@ module.exports = [
       await captureState('stop', 'Stop this infusion');
       await tap(/^Log /, 'Log medication');
       await captureState('picker', 'Choose medication');
-      await tap(/^Fentanyl/);
+      await tap(/^Ketamine/);
+      await captureState('earlier-call-prefill', 'From an earlier call');
+      await tap(/change medication$/, /^Fentanyl/);
       await captureState('dose', 'Last given');
       await tap(/time and note$/);
       await captureState('time-and-note', 'Before our care');

@@ -15,6 +15,7 @@ import {
   MIN_SIZE_LETTER_SPACING,
 } from './tileMetrics';
 
+const MIN_TABLET_HEIGHT = 1000;
 const MIN_WIDE_TILE_WIDTH = 100;
 
 /**
@@ -24,7 +25,8 @@ const MIN_WIDE_TILE_WIDTH = 100;
 export default function EventTile({ button, columns, statusText, statusIcon }) {
   const palette = usePalette();
   const { fontScale } = useWindowDimensions();
-  const metrics = getTileMetrics(useFrame().contentWidth, columns);
+  const frame = useFrame();
+  const metrics = getTileMetrics(frame.contentWidth, columns);
   const tone = getToneName(button.color);
   const labelScale = Math.min(fontScale, MAX_FONT_SCALE.fixedSlot);
   const fontSize = getLabelFontSize(button.label, metrics, labelScale);
@@ -40,7 +42,12 @@ export default function EventTile({ button, columns, statusText, statusIcon }) {
 
   return (
     <View
-      style={[styles.tile, getTintStyle(palette, tone), { paddingHorizontal: metrics.padding }]}
+      style={[
+        styles.tile,
+        frame.height >= MIN_TABLET_HEIGHT && styles.tabletTile,
+        getTintStyle(palette, tone),
+        { paddingHorizontal: metrics.padding },
+      ]}
     >
       <View style={styles.labels}>
         <AppText variant="tile" allowFontScaling={false} style={[styles.shrinkable, labelStyle]}>
@@ -88,6 +95,7 @@ const styles = StyleSheet.create({
     borderWidth: BORDER_WIDTH,
     userSelect: 'none',
   },
+  tabletTile: { minHeight: 128, paddingVertical: 12 },
   labels: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 5 },
   shrinkable: { flexShrink: 1, maxWidth: '100%' },
   status: { flexShrink: 1, marginLeft: 'auto' },

@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { formatClockTime } from '../../src/domain/time';
 import useAnnouncement from '../../src/hooks/useAnnouncement';
@@ -22,26 +22,28 @@ export default function SaveFailureScreen({ tap }) {
   useAnnouncement(`${TEXT.title} ${tap.title}`);
 
   return (
-    <CenteredScreen
-      above={<TapSummary tap={tap} />}
-      below={
-        canDiscard ? (
-          <PillButton label={TEXT.discard} tone="slate" onPress={() => discardTap(tap)} />
+    <View role="alertdialog" aria-modal aria-label={TEXT.title} style={StyleSheet.absoluteFill}>
+      <CenteredScreen
+        above={<TapSummary tap={tap} />}
+        below={
+          canDiscard ? (
+            <PillButton label={TEXT.discard} tone="slate" onPress={() => discardTap(tap)} />
+          ) : (
+            <WatchText color="onSurfaceMuted">{TEXT.timeIsKept}</WatchText>
+          )
+        }
+      >
+        {canRetry ? (
+          <PillButton
+            label={WATCH_MESSAGES.retry}
+            textVariant="prominentButton"
+            onPress={() => retryTap(tap)}
+          />
         ) : (
-          <WatchText color="onSurfaceMuted">{TEXT.timeIsKept}</WatchText>
-        )
-      }
-    >
-      {canRetry ? (
-        <PillButton
-          label={WATCH_MESSAGES.retry}
-          textVariant="prominentButton"
-          onPress={() => retryTap(tap)}
-        />
-      ) : (
-        <WatchText color="amber">{TEXT.callChanged}</WatchText>
-      )}
-    </CenteredScreen>
+          <WatchText color="amber">{TEXT.callChanged}</WatchText>
+        )}
+      </CenteredScreen>
+    </View>
   );
 }
 
