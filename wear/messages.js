@@ -3,7 +3,7 @@ export const WATCH_MESSAGES = {
   startCall: 'Start call',
   phoneReachable: 'Phone connected',
   phoneUnreachable: 'Phone out of reach',
-  formatWaitingCount: (count) => `${count} waiting to send`,
+  formatPendingCount: (count) => `${count} waiting to send`,
   allowAlerts: 'Allow CPR alerts',
   noButtons: 'No watch buttons yet. Turn on “Show on watch” in Layouts on your phone.',
   recentEvents: 'Last events',

@@ -5,24 +5,21 @@ export function createFakePrinter() {
   const previewStore = createStore(() => ({ report: null }));
   const printedReports = [];
   const sharedReports = [];
-  const cachedFileNames = new Set();
   let isFailing = false;
 
   async function recordReport(reports, report) {
     if (isFailing) throw new Error(`Simulated failure to render fileName ${report.fileName}`);
     reports.push(report);
-    cachedFileNames.add(report.fileName);
     previewStore.setState({ report });
   }
 
   return {
     printReport: (report) => recordReport(printedReports, report),
     shareReport: (report) => recordReport(sharedReports, report),
-    clearCache: async () => cachedFileNames.clear(),
+    clearCache: async () => {},
 
     printedReports,
     sharedReports,
-    cachedFileNames,
     previewStore,
     closePreview: () => previewStore.setState({ report: null }),
     setFailing(value) {

@@ -63,7 +63,7 @@ export function replayCall(stores, clock, { label, steps }, startedAtMs) {
   calls.renameCall(callId, label);
   for (const [offsetMinutes, entry] of steps) {
     clock.setNowMs(startedAtMs + offsetMinutes * MINUTE_MS);
-    calls.catchUpCpr();
+    calls.logDueCycleEnds();
     const { note = null, isPriorToCare = false } = entry;
     const draft = { ...createDraft(entry, stores.config.getState()), note, isPriorToCare };
     requireValue(calls.logEvent(draft, clock.getNowMs()));

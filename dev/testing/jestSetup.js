@@ -17,10 +17,10 @@ jest.mock('@gorhom/bottom-sheet', () => {
   return { __esModule: true, ...libraryMock, default: OpeningBottomSheet };
 });
 
-// The real component sets state when its font has loaded, after the test has moved on.
+// The real component sets state when its font has loaded, outside act().
 jest.mock('@expo/vector-icons/Ionicons', () => 'Ionicons');
 
-// @react-navigation/stack triggers this deprecation warning on import, once a test file.
+// @react-navigation/stack triggers this deprecation warning on import, once per test file.
 const printWarning = console.warn;
 console.warn = (message, ...details) => {
   if (!String(message).startsWith('InteractionManager')) printWarning(message, ...details);

@@ -6,7 +6,7 @@ import path from 'node:path';
 export const REPOSITORY_ROOT = path.resolve(__dirname, '../..');
 
 /** Expo project roots, relative to REPOSITORY_ROOT. */
-export const PROJECT_PATHS = { phone: '.', wear: 'wear' };
+const PROJECT_PATHS = { phone: '.', wear: 'wear' };
 
 const PREBUILD_INPUTS = [
   'app.json',

@@ -51,6 +51,11 @@ export function endCall(record, nowMs) {
   return { ...record, call: { ...call, status: 'ended', endedAt: toIsoString(endedAtMs) } };
 }
 
+/** Ends the call at its last event, or at its start if it has none. */
+export function endCallAtLastEvent(record) {
+  return endCall(record, Date.parse(record.call.startedAt));
+}
+
 /** Returns a Result with the renamed record. Blank `text` restores the default label. */
 export function renameCall(record, text) {
   const parsed = parseOptionalText(text, { field: 'label', maxLength: LIMITS.callLabelLength });
@@ -84,9 +89,14 @@ export function setCallTimes(record, { startedAtMs, endedAtMs }, nowMs) {
 
   const startedAt = toIsoString(Math.min(startedAtMs, firstEventMs));
   const endedAt = isActive ? null : toIsoString(Math.max(endedAtMs, startedAtMs, lastEventMs));
+  return accept({ ...record, call: replaceCallTimes(call, { startedAt, endedAt }) });
+}
+
+/** Returns `call` with times that the caller has validated. A default label follows startedAt. */
+export function replaceCallTimes(call, { startedAt, endedAt }) {
   const hasDefaultLabel = call.label === getDefaultCallLabel(call);
   const label = hasDefaultLabel ? getDefaultCallLabel({ ...call, startedAt }) : call.label;
-  return accept({ ...record, call: { ...call, label, startedAt, endedAt } });
+  return { ...call, label, startedAt, endedAt };
 }
 
 /** Returns the summary of a call that Home and History list without reading its events. */

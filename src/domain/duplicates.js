@@ -4,7 +4,7 @@ import { SECOND_MS } from './time';
 
 const DUPLICATE_INTERVAL_MS = 2 * SECOND_MS;
 
-// Joules and notes are added to one event after the tap, so they do not tell two taps apart.
+// Joules and notes are added to one event after the tap, so they do not distinguish two taps.
 const CONTENT_FIELDS = ['label', 'type', 'kind', 'amount', 'unit', 'rate', 'rateUnit', 'rhythm'];
 
 /** Returns whether two events have the same content within DUPLICATE_INTERVAL_MS. */

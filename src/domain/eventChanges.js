@@ -1,5 +1,5 @@
 import { getCallBounds } from './calls';
-import { getTimeline } from './events';
+import { getTimeline, isCycleEnd } from './events';
 import { LIMITS } from './limits';
 import { isInfusionEvent } from './medications/drafts';
 import { findInfusionOrderError } from './medications/infusions';
@@ -17,8 +17,7 @@ export function getLiveEventTimeMs(events, draft, { tapTimeMs, nowMs }) {
   // A cycleEnd or a watch event can occur while a picker is open. Neither a cycleEnd nor a rhythm
   // changes the timer's state, so their order does not require moving the tap.
   const isOrderIrrelevant = (event) =>
-    (event.action === 'cycleEnd' || draft.action === 'rhythm') &&
-    Date.parse(event.occurredAt) <= nowMs;
+    (isCycleEnd(event) || draft.action === 'rhythm') && Date.parse(event.occurredAt) <= nowMs;
   const previousEvent = getTimeline(events).findLast(
     (event) => isSameSequence(event, draft) && !isOrderIrrelevant(event),
   );
@@ -26,7 +25,7 @@ export function getLiveEventTimeMs(events, draft, { tapTimeMs, nowMs }) {
 }
 
 export function appendEvent(record, event) {
-  if (isCallFull(record.events) && !isTerminatingEvent(event)) {
+  if (isAtEventLimit(record.events) && !isTerminatingEvent(event)) {
     return reject('eventLimitReached', { maxCount: LIMITS.eventsPerCall });
   }
   return replaceValidatedEvents(record, [...record.events, event]);
@@ -42,7 +41,7 @@ export function editEvent(record, eventId, { occurredAtMs, ...fields }, nowMs) {
 
   const edited = { ...event, ...fields };
   if (occurredAtMs !== undefined && occurredAtMs !== Date.parse(event.occurredAt)) {
-    if (event.action === 'cycleEnd') return reject('timeNotEditable');
+    if (isCycleEnd(event)) return reject('timeNotEditable');
     const time = validateTimeInBounds(occurredAtMs, getCallBounds(record.call, nowMs));
     if (time.error) return time;
     edited.occurredAt = toIsoString(time.value);
@@ -83,7 +82,7 @@ function replaceValidatedEvents(record, events) {
 }
 
 // Deleted events count, since the limit keeps the stored value under Android's 2 MB maximum.
-function isCallFull(events) {
+function isAtEventLimit(events) {
   return events.length >= LIMITS.eventsPerCall;
 }
 

@@ -71,9 +71,13 @@ export function getRecentEvents(events, count) {
     .reverse();
 }
 
+export function isCycleEnd(event) {
+  return event.action === 'cycleEnd';
+}
+
 /** Returns whether the user entered `event` and kept it. The CPR timer writes the cycle ends. */
 export function isEnteredEvent(event) {
-  return !event.deleted && event.action !== 'cycleEnd';
+  return !event.deleted && !isCycleEnd(event);
 }
 
 export function getProgress(events) {

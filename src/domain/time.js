@@ -10,7 +10,7 @@ export function toIsoString(timeMs) {
 }
 
 /** Converts `time`, an ISO string or epoch milliseconds, to epoch milliseconds. */
-export function toEpochMs(time) {
+function toEpochMs(time) {
   return typeof time === 'string' ? Date.parse(time) : time;
 }
 

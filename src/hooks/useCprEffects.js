@@ -19,7 +19,7 @@ export default function useCprEffects() {
   const { audio } = useServices();
   const session = useCprSession();
   const { soundOn, metronomeOn, metronomeBpm } = useConfigStore((state) => state.settings);
-  const catchUpCpr = useCallStore((state) => state.catchUpCpr);
+  const logDueCycleEnds = useCallStore((state) => state.logDueCycleEnds);
   const isRunning = session?.state === 'running';
 
   useClockTick(session);
@@ -30,7 +30,7 @@ export default function useCprEffects() {
 
   useTickListener((nowMs, previousMs) => {
     const hasClockMovedBack = nowMs < previousMs;
-    if (isRunning && (nowMs >= getCycleEndMs(session) || hasClockMovedBack)) catchUpCpr();
+    if (isRunning && (nowMs >= getCycleEndMs(session) || hasClockMovedBack)) logDueCycleEnds();
   });
 
   useEffect(() => {

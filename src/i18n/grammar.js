@@ -1,7 +1,8 @@
+import { formatQuantity } from '../domain/medications/format';
+
 /** Returns "1 event" or "1,500 events". */
 export function formatCount(count, singular, plural = `${singular}s`) {
-  const groupedDigits = String(count).replace(/\B(?=(\d{3})+$)/g, ',');
-  return `${groupedDigits} ${count === 1 ? singular : plural}`;
+  return `${formatQuantity(count)} ${count === 1 ? singular : plural}`;
 }
 
 /** Returns "A", "A and B" or "A, B and C". */

@@ -179,8 +179,8 @@ export default {
     quantityTooLarge: ({ field, max }) =>
       `The ${field} cannot be more than ${formatQuantity(max)}.`,
     quantityTooPrecise: ({ maxDecimalPlaces }) => `Use at most ${maxDecimalPlaces} decimal places.`,
-    quantityAmbiguous: ({ input, readings }) =>
-      `“${input}” could mean ${readings[0]} or ${readings[1]}. Enter it without the comma.`,
+    quantityAmbiguous: ({ input, candidates }) =>
+      `“${input}” could mean ${candidates[0]} or ${candidates[1]}. Enter it without the comma.`,
     quantityExtraSeparator: () => 'Use only one decimal point.',
     quantityNotNumeric: () => 'Use only digits and a decimal point. Choose the unit below.',
     choiceRequired: ({ field }) => `Choose a ${FIELD_NAMES[field]}.`,
@@ -193,7 +193,7 @@ export default {
       `${drugName} is already running at that time. Use Titrate to change its rate.`,
     drugNameTaken: ({ name }) => `${name} is already in your list.`,
     drugNotFound: () => 'This medication is no longer in your list.',
-    drugLimitReached: ({ limit }) =>
-      `Your list can hold ${limit} medications. Delete one to add another.`,
+    drugLimitReached: ({ maxCount }) =>
+      `Your list can hold ${maxCount} medications. Delete one to add another.`,
   },
 };

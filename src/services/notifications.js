@@ -1,6 +1,7 @@
 import * as Notifications from 'expo-notifications';
 import { Linking, Platform } from 'react-native';
 
+import { createTaskQueue } from '../domain/taskQueue';
 import { MESSAGES } from '../i18n';
 import { ANDROID_VIBRATION_PATTERNS } from './vibrationPatterns';
 
@@ -14,7 +15,7 @@ const AUDIBLE_CHANNEL_ID = 'cycle-end';
 const VIBRATION_CHANNEL_ID = 'cycle-end-vibration';
 
 export function createNotificationsService() {
-  let lastReplacement = Promise.resolve();
+  const enqueueTask = createTaskQueue();
 
   // An inactive iOS app (Control Center, app switcher) counts as foreground, where a notification
   // without a handler is discarded.
@@ -42,11 +43,7 @@ export function createNotificationsService() {
      * Replaces every pending notification with `requests`: `{ id, title, body, fireAtMs, hasSound }`.
      * Calls are serialized, so a cancellation cannot overtake the schedule that it cancels.
      */
-    replaceSchedule(requests) {
-      const runReplacement = () => replacePendingRequests(requests);
-      lastReplacement = lastReplacement.then(runReplacement, runReplacement);
-      return lastReplacement;
-    },
+    replaceSchedule: (requests) => enqueueTask(() => replacePendingRequests(requests)),
 
     dismissDelivered: () => Notifications.dismissAllNotificationsAsync(),
   };

@@ -1,4 +1,5 @@
 import { createIndexEntry } from '../domain/calls';
+import { isMergePending } from '../domain/merge/mergeSteps';
 import { getCallKey } from './keys';
 import { callRecordSchema } from './schemas';
 
@@ -10,13 +11,13 @@ export function listPages(pageCount) {
 
 /** Returns the IndexEntry of `record`, or null once a merge has moved its events elsewhere. */
 export function getListedEntry(record) {
-  const isMergedAway = record.call.mergedIntoCallId && record.events.length === 0;
-  return isMergedAway ? null : createIndexEntry(record);
+  const isRedirect = record.call.mergedIntoCallId && record.events.length === 0;
+  return isRedirect ? null : createIndexEntry(record);
 }
 
 /** The active call and the source of an unfinished merge stay dirty, so that launch reads them. */
-export function isNeededAtLaunch({ call, events }) {
-  return call.status === 'active' || (Boolean(call.mergedIntoCallId) && events.length > 0);
+export function isNeededAtLaunch(record) {
+  return record.call.status === 'active' || isMergePending(record);
 }
 
 /**

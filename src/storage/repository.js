@@ -27,7 +27,7 @@ export function createRepository({ storage, writeQueue, onHistoryChange }) {
     const pages = await readIndexPages(database, index.listUnloadedPages(), {
       isIndexed: (callId) => index.getEntry(callId) !== null,
     });
-    // deleteAllData replaces callIndex, and the pages read before it must not return.
+    // deleteAllData replaces callIndex, which makes the pages read before it stale.
     if (index !== callIndex || pages.length === 0) return;
     callIndex.addPages(pages);
     onHistoryChange();

@@ -47,7 +47,7 @@ export function createCallStore({ services, repository, config }) {
     },
 
     /** Logs the active call's cycleEnd events that are due. Writes nothing when there are none. */
-    catchUpCpr() {
+    logDueCycleEnds() {
       const { activeCallId, updateRecord } = get();
       if (activeCallId !== null) updateRecord(activeCallId, accept);
     },

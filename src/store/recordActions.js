@@ -1,4 +1,4 @@
-import { endCall } from '../domain/calls';
+import { endCallAtLastEvent } from '../domain/calls';
 import { reconcileCpr } from '../domain/cpr/reconcile';
 import { accept, reject } from '../domain/result';
 import { runBestEffort } from '../services/runBestEffort';
@@ -36,9 +36,9 @@ export function createRecordActions({ set, get, services, repository }) {
     );
   }
 
-  /** For a stored call that is active but cannot be the active call: ends it at its last event. */
-  function endAbandonedCall(record) {
-    return commitRecord(reconcileRecord(endCall(record, Date.parse(record.call.startedAt))));
+  /** For a stored call that is active but cannot be the active call. */
+  function endStaleCall(record) {
+    return commitRecord(reconcileRecord(endCallAtLastEvent(record)));
   }
 
   async function loadRecord(callId, handle) {
@@ -53,7 +53,7 @@ export function createRecordActions({ set, get, services, repository }) {
 
     // Both cases follow a launch that could not read this call.
     const record = result.value;
-    if (record.call.status === 'active') return endAbandonedCall(record);
+    if (record.call.status === 'active') return endStaleCall(record);
     if (repository.getEntry(callId)?.isUnreadable) return commitRecord(record);
 
     set({ records: { ...get().records, [callId]: record } });
@@ -126,9 +126,9 @@ export function createRecordActions({ set, get, services, repository }) {
       const record = activeRecords.pop();
       if (!record) return;
 
-      activeRecords.forEach(endAbandonedCall);
+      activeRecords.forEach(endStaleCall);
       set({ activeCallId: record.call.id, records: { [record.call.id]: record } });
-      get().catchUpCpr();
+      get().logDueCycleEnds();
     },
 
     /** For Delete all data. Does not save. */

@@ -1,13 +1,13 @@
 import { createStore } from 'zustand/vanilla';
 
 import { reject } from '../domain/result';
-import { createTaskQueue } from '../sync/createTaskQueue';
+import { createTaskQueue } from '../domain/taskQueue';
 import * as callResolution from '../sync/phone/callResolution';
 import { createPhoneEndpoint } from '../sync/phone/createPhoneEndpoint';
 import { createSyncState } from '../sync/phone/createSyncState';
 import {
   findParallelNotice,
-  followActiveCall,
+  reconcileParallelNotice,
   getNoticeKey,
   removeNotice,
 } from '../sync/phone/notices';
@@ -33,7 +33,7 @@ export function createSyncStore({ saveSyncState, ...dependencies }) {
     function saveNotices(notices) {
       if (notices === syncState.getNotices()) return;
       syncState.saveNotices(notices);
-      endpoint.publishLater();
+      endpoint.schedulePublish();
     }
 
     function dismissNotice(notice) {
@@ -45,9 +45,9 @@ export function createSyncStore({ saveSyncState, ...dependencies }) {
       return history.getState().entries.some((entry) => entry.id === callId);
     }
 
-    /** Follows the active call, and removes the notices of deleted and merged calls. */
+    /** Updates the parallelCall notice, and removes the notices of deleted and merged calls. */
     async function reconcileNotices() {
-      saveNotices(followActiveCall(syncState.getNotices(), calls.getState().activeCallId));
+      saveNotices(reconcileParallelNotice(syncState.getNotices(), calls.getState().activeCallId));
       if (syncState.getNotices().every(isCallListed)) return;
 
       const { error } = await history.getState().loadAllEntries();

@@ -19,7 +19,7 @@ const createRangeSchema = ({ min, max }) =>
   v.pipe(v.number(), v.integer(), v.minValue(min), v.maxValue(max));
 
 const count = v.pipe(v.number(), v.safeInteger(), v.minValue(0));
-// The phone counts on from a version that the watch reports, so it must leave room to rise.
+// The phone increments a version that the watch reports, which must remain a safe integer.
 const reportedVersion = v.pipe(count, v.maxValue(MAX_EPOCH_MS));
 const id = v.pipe(v.string(), v.nonEmpty(), v.maxLength(MAX_ID_LENGTH));
 const text = v.pipe(
@@ -27,7 +27,7 @@ const text = v.pipe(
   v.nonEmpty(),
   v.check((value) => countCharacters(value) <= LIMITS.eventLabelLength),
 );
-// toJSON returns null for an invalid date, and otherwise the only spelling that is accepted.
+// toJSON returns null for an invalid date, and otherwise the only format that is accepted.
 const timestamp = v.pipe(
   v.string(),
   v.isoTimestamp(),

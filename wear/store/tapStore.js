@@ -10,14 +10,14 @@ export function createTapStore({ services, endpoint }) {
   const { startCall, logButton, logCpr, undoLastTap } = endpoint.getState();
   const getCallId = () => endpoint.getState().display.call?.id;
   const confirmTap = () => runBestEffort(() => services.haptics.confirmTap());
-  let pendingTapCount = 0;
+  let pendingWriteCount = 0;
 
   return createStore((set, get) => {
     async function submitTap({ title, tapTimeMs, saveTap, isRetry = false }) {
       const tap = { title, tapTimeMs, saveTap, isRetry, callId: getCallId() };
-      pendingTapCount += 1;
+      pendingWriteCount += 1;
       const { error } = await saveTap();
-      pendingTapCount -= 1;
+      pendingWriteCount -= 1;
       if (!error) {
         confirmTap();
         set({ undoResult: null });
@@ -50,8 +50,8 @@ export function createTapStore({ services, endpoint }) {
         }),
 
       async undoTap({ title }, tapTimeMs) {
-        // The endpoint would undo the pending tap, which is not the one that `title` names.
-        if (pendingTapCount > 0) return;
+        // The endpoint would undo the tap being written, not the one that `title` names.
+        if (pendingWriteCount > 0) return;
         const { error } = await undoLastTap(tapTimeMs);
         if (error?.code === 'tapIgnored') return;
         if (!error) confirmTap();

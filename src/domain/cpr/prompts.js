@@ -1,4 +1,4 @@
-import { getTimeline } from '../events';
+import { getTimeline, isCycleEnd } from '../events';
 import { memoizeByReference } from '../memoize';
 import { HOUR_MS, MINUTE_MS } from '../time';
 import { isArrestOngoing } from './session';
@@ -27,8 +27,8 @@ export function findFollowUpEvent({ events }, nowMs) {
 /** Returns whether an ongoing arrest has had no entry, and no confirmation, for an hour. */
 export function isArrestInactive({ events, cprSession }, nowMs, confirmedAtMs = 0) {
   if (!isArrestOngoing(cprSession)) return false;
-  const lastEntry = events.findLast((event) => event.action !== 'cycleEnd');
-  return nowMs - Math.max(Date.parse(lastEntry.loggedAt), confirmedAtMs) >= INACTIVITY_TIMEOUT_MS;
+  const lastEvent = events.findLast((event) => !isCycleEnd(event));
+  return nowMs - Math.max(Date.parse(lastEvent.loggedAt), confirmedAtMs) >= INACTIVITY_TIMEOUT_MS;
 }
 
 /** Returns whether the timer is clamped because the device clock moved back past its start. */

@@ -1,4 +1,4 @@
-import { createEvent } from '../events';
+import { createEvent, isCycleEnd } from '../events';
 import { toIsoString } from '../time';
 import { createCprDraft } from './drafts';
 import { replayCprEvents } from './replay';
@@ -18,7 +18,7 @@ export function reconcileCpr(record, { nowMs, generateId }) {
   const { session, cycleEnds, cycleNumbersById } = replayCprEvents(call.id, events, untilMs);
   const { cycleEndsById, unmatchedCycleEnds } = matchCycleEnds(storedCycleEnds, cycleEnds);
 
-  const keptEvents = events
+  const retainedEvents = events
     .filter((event) => !isCycleEnd(event) || cycleEndsById.has(event.id))
     .map((event) => {
       if (event.type !== 'cpr') return event;
@@ -39,16 +39,12 @@ export function reconcileCpr(record, { nowMs, generateId }) {
       },
     ),
   );
-  const nextEvents = keptEvents.concat(newEvents);
+  const nextEvents = retainedEvents.concat(newEvents);
 
   return applyChanges(record, {
     events: hasSameItems(events, nextEvents) ? events : nextEvents,
     cprSession: applyChanges(record.cprSession, session),
   });
-}
-
-function isCycleEnd(event) {
-  return event.type === 'cpr' && event.action === 'cycleEnd';
 }
 
 /**
@@ -83,8 +79,12 @@ function matchCycleEnds(storedCycleEnds, cycleEnds) {
     return candidates.filter((cycleEnd) => !idsByKey.has(cycleEnd[key]));
   }
 
-  const movedOrNew = matchByKey(cycleEnds, (event) => Date.parse(event.occurredAt), 'timeMs');
-  const unmatchedCycleEnds = matchByKey(movedOrNew, (event) => event.cycleNumber, 'cycleNumber');
+  const unmatchedByTime = matchByKey(cycleEnds, (event) => Date.parse(event.occurredAt), 'timeMs');
+  const unmatchedCycleEnds = matchByKey(
+    unmatchedByTime,
+    (event) => event.cycleNumber,
+    'cycleNumber',
+  );
   return { cycleEndsById, unmatchedCycleEnds };
 }
 

@@ -1,7 +1,7 @@
 import { advanceSession, applyCprEvent, createIdleSession, getCycleEndMs } from './session';
 
 /** Bounds the timeline of a timer that was left running, or of a clock that was set forward. */
-export const MAX_CYCLE_ENDS_PER_START = 120;
+const MAX_CYCLE_ENDS_PER_START = 120;
 
 /** Returns the first maxCount cycle ends of session, at or before untilMs, as { cycleNumber, timeMs }. */
 export function getCycleEnds(session, { untilMs = Infinity, maxCount }) {

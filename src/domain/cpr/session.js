@@ -1,4 +1,4 @@
-import { toIsoString } from '../time';
+import { getElapsedMs, SECOND_MS, toIsoString } from '../time';
 
 const INITIAL_CYCLE_DURATION_MS = 120_000;
 const MAX_UNCOUNTED_CYCLE_MS = 30_000;
@@ -87,11 +87,11 @@ export function getCprStatus(storedSession, nowMs) {
 
 /** Returns 0 for a null timestamp, and for a timeMs before it (the device clock moved back). */
 function getDurationSince(timestamp, timeMs) {
-  return timestamp === null ? 0 : Math.max(0, timeMs - Date.parse(timestamp));
+  return timestamp === null ? 0 : getElapsedMs(timestamp, timeMs);
 }
 
 function startCompressions(session, { occurredAt, cycleSeconds }) {
-  const nextCycleDurationMs = cycleSeconds ? cycleSeconds * 1000 : session.nextCycleDurationMs;
+  const nextCycleDurationMs = cycleSeconds ? cycleSeconds * SECOND_MS : session.nextCycleDurationMs;
   const runningSession = {
     ...session,
     state: 'running',

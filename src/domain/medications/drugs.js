@@ -16,7 +16,7 @@ const getDrugNameKey = memoizeByReference((drug) => getNameKey(drug.name));
 /** Adds every drug of newDrugs to config, or none if one is invalid. */
 export function addDrugs(config, newDrugs) {
   if (config.drugs.length + newDrugs.length > LIMITS.drugCount) {
-    return reject('drugLimitReached', { limit: LIMITS.drugCount });
+    return reject('drugLimitReached', { maxCount: LIMITS.drugCount });
   }
   let { drugs } = config;
   for (const newDrug of newDrugs) {

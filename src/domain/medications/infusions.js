@@ -53,7 +53,7 @@ export function getPreviousRateEvent(events, event) {
   return replayInfusions(events).previousRateEvents.get(event.id) ?? null;
 }
 
-/** Returns the course of drugId as it stood at timeMs, or null if none was running then. */
+/** Returns the course of drugId as it was at timeMs, or null if none was running then. */
 export function findInfusionAt(events, drugId, timeMs) {
   const earlierEvents = events.filter(
     (event) => event.drugId === drugId && Date.parse(event.occurredAt) <= timeMs,

@@ -19,8 +19,8 @@ export function parseQuantity(text, field) {
   if (input === '') return reject('quantityRequired', { field });
   if (/^[-−]/.test(input)) return reject('quantityNegative', { field });
   if (AMBIGUOUS_NUMBER.test(input)) {
-    const readings = [Number(input.replace(',', '')), Number(input.replace(',', '.'))];
-    return reject('quantityAmbiguous', { field, input, readings });
+    const candidates = [Number(input.replace(',', '')), Number(input.replace(',', '.'))];
+    return reject('quantityAmbiguous', { field, input, candidates });
   }
   if (GROUPED_DECIMAL_NUMBER.test(input)) return validateDecimal(input.replace(',', ''), field);
   if (DECIMAL_NUMBER.test(input)) return validateDecimal(input.replace(',', '.'), field);

@@ -1,4 +1,4 @@
-import { endCall, getDefaultCallLabel } from '../calls';
+import { endCall, replaceCallTimes } from '../calls';
 import { LIMITS } from '../limits';
 import { accept, reject } from '../result';
 
@@ -23,7 +23,7 @@ export function addMergedEvents(target, source) {
   const movedEvents = source.events
     .filter((event) => !targetEventIds.has(event.id))
     .map((event) => ({ ...event, callId: target.call.id }));
-  const call = [source.call.startedAt, source.call.endedAt].reduce(widenCall, target.call);
+  const call = [source.call.startedAt, source.call.endedAt].reduce(extendCallTimes, target.call);
   return { ...target, call, events: [...target.events, ...movedEvents] };
 }
 
@@ -32,11 +32,14 @@ export function emptyMergeSource(source) {
   return { ...source, call: { ...source.call, label: '' }, events: [] };
 }
 
+/** Returns whether the record is a merge source that is marked and not yet emptied. */
+export function isMergePending({ call, events }) {
+  return Boolean(call.mergedIntoCallId) && events.length > 0;
+}
+
 /** Returns `call` with times that contain `timestamp`. A default label follows startedAt. */
-export function widenCall(call, timestamp) {
+export function extendCallTimes(call, timestamp) {
   const startedAt = timestamp < call.startedAt ? timestamp : call.startedAt;
   const endedAt = call.endedAt !== null && timestamp > call.endedAt ? timestamp : call.endedAt;
-  const hasDefaultLabel = call.label === getDefaultCallLabel(call);
-  const label = hasDefaultLabel ? getDefaultCallLabel({ ...call, startedAt }) : call.label;
-  return { ...call, label, startedAt, endedAt };
+  return replaceCallTimes(call, { startedAt, endedAt });
 }

@@ -1,5 +1,5 @@
 import { getArrestEpisodes } from '../cpr/episodes';
-import { getTimeline } from '../events';
+import { getTimeline, isEnteredEvent } from '../events';
 import { isDoseEvent } from '../medications/drafts';
 import { isEpinephrineDose } from '../medications/drugs';
 import { getHighestRates, getInfusionCourses } from '../medications/infusions';
@@ -25,7 +25,7 @@ export function summarizeCall(record, { nowMs, epinephrineDrugId }) {
     ...arrests.flatMap((arrest) => arrest.events.filter((event) => event.type === 'cpr')),
   ]);
   const remainingEvents = getTimeline(record.events).filter(
-    (event) => !isDoseEvent(event) && event.action !== 'cycleEnd' && !summarizedEvents.has(event),
+    (event) => isEnteredEvent(event) && !isDoseEvent(event) && !summarizedEvents.has(event),
   );
 
   return {

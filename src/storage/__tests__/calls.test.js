@@ -70,7 +70,7 @@ describe('the active call', () => {
     await flushPromises();
     app.storage.writtenKeys.length = 0;
 
-    app.calls.catchUpCpr();
+    app.calls.logDueCycleEnds();
     await flushPromises();
 
     expect(app.storage.writtenKeys).toEqual([]);

@@ -48,7 +48,7 @@ test.each([
   await advanceTime(5000);
 
   expect(phone.readLabels()).toEqual([['Intubation', 'IO access']]);
-  expect(watch.getDisplay().waitingCount).toBe(0);
+  expect(watch.getDisplay().pendingCount).toBe(0);
 });
 
 test('taps are applied but not acknowledged while the phone cannot write', async () => {
@@ -59,7 +59,7 @@ test('taps are applied but not acknowledged while the phone cannot write', async
   await watch.logButton('IO access');
 
   expect(phone.stores.calls.getState().records[phone.getActiveCallId()].events).toHaveLength(2);
-  expect(watch.getDisplay().waitingCount).toBe(2);
+  expect(watch.getDisplay().pendingCount).toBe(2);
 });
 
 test('a tap is acknowledged once the failed write is retried', async () => {
@@ -69,7 +69,7 @@ test('a tap is acknowledged once the failed write is retried', async () => {
 
   await phone.retrySave();
 
-  expect(watch.getDisplay().waitingCount).toBe(0);
+  expect(watch.getDisplay().pendingCount).toBe(0);
 });
 
 test.each([0, 1, 2])(
@@ -83,7 +83,7 @@ test.each([0, 1, 2])(
     await advanceTime(1000);
 
     expect(phone.readLabels()).toEqual([['Intubation']]);
-    expect(watch.getDisplay().waitingCount).toBe(0);
+    expect(watch.getDisplay().pendingCount).toBe(0);
   },
 );
 
@@ -108,7 +108,7 @@ test('a retry does not restore an event after Delete all data', async () => {
   await advanceTime(1000);
 
   expect(pair.phone.readRecords()).toEqual([]);
-  expect(pair.watch.getDisplay().waitingCount).toBe(0);
+  expect(pair.watch.getDisplay().pendingCount).toBe(0);
 });
 
 test('a reinstalled phone accepts an outbox that starts above 1', async () => {

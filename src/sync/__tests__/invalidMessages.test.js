@@ -38,7 +38,7 @@ describe.each(['phone', 'watch'])('a message sent by the %s', (sender) => {
 
     expect(phone.readLabels()).toEqual([['IO access']]);
     expect(phone.getNotices()).toEqual([]);
-    expect(watch.getDisplay().waitingCount).toBe(0);
+    expect(watch.getDisplay().pendingCount).toBe(0);
   });
 });
 
@@ -66,7 +66,7 @@ test.each([
 
   expect(phone.readLabels()).toEqual([['IO access']]);
   expect(phone.getNotices()).toMatchObject([{ type: 'invalidEntry' }]);
-  expect(watch.getDisplay().waitingCount).toBe(0);
+  expect(watch.getDisplay().pendingCount).toBe(0);
 });
 
 test('a watch with a damaged stored state starts as a new installation', async () => {

@@ -116,7 +116,7 @@ test('an undo that cannot reach its call is reported and blocks nothing', async 
   await reconnect(link);
 
   expect(phone.getNotices()).toMatchObject([{ type: 'invalidEntry' }]);
-  expect(watch.getDisplay().waitingCount).toBe(0);
+  expect(watch.getDisplay().pendingCount).toBe(0);
 });
 
 test('later events follow a recovered call that was merged into the active call', async () => {

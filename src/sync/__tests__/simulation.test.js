@@ -15,7 +15,7 @@ async function endFaults({ phone, watch, link, model }) {
   if (!link.phone.isReachable()) link.setReachable(true);
   if (model.isPhoneStorageFaulty) await phone.launch();
   await advanceTime(35_000);
-  expect(watch.getDisplay().waitingCount).toBe(0);
+  expect(watch.getDisplay().pendingCount).toBe(0);
 
   // The phone's retries are bounded, so a long outage ends with the user opening the watch app.
   await watch.refresh();

@@ -1,6 +1,6 @@
-import { endCall } from '../../domain/calls';
+import { endCallAtLastEvent } from '../../domain/calls';
 import { removeEvent } from '../../domain/eventChanges';
-import { widenCall } from '../../domain/merge/mergeSteps';
+import { extendCallTimes } from '../../domain/merge/mergeSteps';
 import { accept } from '../../domain/result';
 import { addNotice, findParallelNotice, removeNoticeEntry, separateParallelCall } from './notices';
 import { findDestination, loadRoute } from './routing';
@@ -30,13 +30,13 @@ export function applyOperation(envelope, context, onApplied) {
 function applyStart({ payload: { call } }, route, { config, calls, history, getNotices }) {
   const { activeCallId, records, insertRecord } = calls.getState();
   if (route.errors.some((error) => error.isReadError)) return null;
-  const isStored = route.errors.length > 0 || (records[call.id] && !isBlank(records[call.id]));
+  const isStored = route.errors.length > 0 || (records[call.id] && !isEmptyCall(records[call.id]));
   if (isStored) return getNotices();
 
   const record = createWatchCallRecord(call, config.getState());
   const notices = separateParallelCall(getNotices());
   if (activeCallId !== null) {
-    insertRecord(endCall(record, Date.parse(call.startedAt)));
+    insertRecord(endCallAtLastEvent(record));
     return addNotice(notices, { type: 'parallelCall', callId: call.id, phoneCallId: activeCallId });
   }
 
@@ -50,7 +50,7 @@ function applyStart({ payload: { call } }, route, { config, calls, history, getN
 }
 
 /** Identifies a parallel call that was stored without its notice. Replacing it loses nothing. */
-function isBlank({ call, events }) {
+function isEmptyCall({ call, events }) {
   return call.endedAt === call.startedAt && !call.mergedIntoCallId && events.length === 0;
 }
 
@@ -62,10 +62,10 @@ function applyLog(envelope, route, context) {
   const destination = findDestination(route, { records, parallelCallId, occurredAt });
   const { id: callId, isRecovered } = destination;
 
-  const holderIds = findCallIdsWithEvent(route, records, eventId);
-  if (holderIds.length === 0) {
+  const containingCallIds = findCallIdsWithEvent(route, records, eventId);
+  if (containingCallIds.length === 0) {
     addEvent(envelope, { callId, spansEvents: isRecovered || callId === parallelCallId }, context);
-  } else if (!holderIds.includes(callId)) {
+  } else if (!containingCallIds.includes(callId)) {
     return notices;
   }
 
@@ -78,32 +78,32 @@ function applyLog(envelope, route, context) {
 function addEvent(envelope, { callId, spansEvents }, { services: { clock }, config, calls }) {
   const { records, insertRecord, updateRecord } = calls.getState();
   const event = createWatchEvent(envelope, { callId, nowMs: clock.getNowMs() });
-  const appendTo = (record) => ({
+  const appendToRecord = (record) => ({
     ...record,
-    call: spansEvents ? widenCall(record.call, event.occurredAt) : record.call,
+    call: spansEvents ? extendCallTimes(record.call, event.occurredAt) : record.call,
     events: [...record.events, event],
   });
 
   if (records[callId]) {
-    updateRecord(callId, (record) => accept(appendTo(record)));
+    updateRecord(callId, (record) => accept(appendToRecord(record)));
   } else {
     const utcOffsetMinutes = clock.getUtcOffsetMinutes();
     const watchCall = { id: callId, startedAt: event.occurredAt, utcOffsetMinutes };
-    insertRecord(appendTo(createRecoveredRecord(watchCall, config.getState())));
+    insertRecord(appendToRecord(createRecoveredRecord(watchCall, config.getState())));
   }
 }
 
 function applyUndo({ payload: { eventId } }, route, { calls, getNotices }) {
   const { records, updateRecord, deleteCall } = calls.getState();
-  const holderIds = findCallIdsWithEvent(route, records, eventId);
-  if (holderIds.length === 0 && route.errors.length > 0) {
+  const containingCallIds = findCallIdsWithEvent(route, records, eventId);
+  if (containingCallIds.length === 0 && route.errors.length > 0) {
     return addNotice(getNotices(), { type: 'invalidEntry', entryId: eventId });
   }
 
   const recoveredCallId = route.candidates.at(-1).id;
-  for (const callId of holderIds) {
-    const { value: record } = updateRecord(callId, (holder) => removeEvent(holder, eventId));
-    if (callId === recoveredCallId && record.events.length === 0) deleteCall(callId);
+  for (const callId of containingCallIds) {
+    const { value: nextRecord } = updateRecord(callId, (record) => removeEvent(record, eventId));
+    if (callId === recoveredCallId && nextRecord.events.length === 0) deleteCall(callId);
   }
   return removeNoticeEntry(getNotices(), eventId);
 }

@@ -1,4 +1,9 @@
-import { addMergedEvents, emptyMergeSource, markMergeSource } from '../../domain/merge/mergeSteps';
+import {
+  addMergedEvents,
+  emptyMergeSource,
+  isMergePending,
+  markMergeSource,
+} from '../../domain/merge/mergeSteps';
 import { accept, reject } from '../../domain/result';
 import { withOpenCalls } from './withOpenCalls';
 
@@ -18,10 +23,7 @@ export function mergeCalls(calls, sourceId, targetId) {
 
 /** For launch: finishes each merge that was interrupted after its first write. */
 export async function finishInterruptedMerges(calls, dirtyRecords) {
-  const sources = dirtyRecords.filter(
-    ({ call, events }) => call.mergedIntoCallId && events.length > 0,
-  );
-  for (const { call } of sources) {
+  for (const { call } of dirtyRecords.filter(isMergePending)) {
     await withOpenCalls(calls, async (openCall) => {
       const source = await openCall(call.id);
       const target = await openCall(call.mergedIntoCallId);

@@ -48,7 +48,7 @@ export function createPhoneEndpoint({ syncState, enqueueTask, onStatusChange, ..
     function commitOperation(notices) {
       syncState
         .recordOperation({ installationId, sequenceNumber, notices })
-        .then(publisher.publish);
+        .then(publisher.publishSnapshots);
     }
 
     const envelope = parseEnvelope(operationSchema, message);
@@ -65,7 +65,7 @@ export function createPhoneEndpoint({ syncState, enqueueTask, onStatusChange, ..
     const control = parseEnvelope(controlSchema, message)?.payload;
     if (control) {
       installationId = control.installationId;
-      if (control.operation === 'request') publisher.answerRequest(control);
+      if (control.operation === 'request') publisher.receiveRequest(control);
       else publisher.receiveAcknowledgement(control);
       return;
     }
@@ -74,7 +74,7 @@ export function createPhoneEndpoint({ syncState, enqueueTask, onStatusChange, ..
     if (!sequenceFields) return;
     installationId = sequenceFields.installationId;
     await receiveOperation(message, sequenceFields);
-    publisher.publish();
+    publisher.publishSnapshots();
   }
 
   /** The watch shows the active call or its parallel call, and Call Review can edit either. */
@@ -88,20 +88,20 @@ export function createPhoneEndpoint({ syncState, enqueueTask, onStatusChange, ..
 
   function handleStatusChange() {
     onStatusChange({ isPaired: watchLink.isPaired(), isReachable: watchLink.isReachable() });
-    if (watchLink.isPaired()) publisher.publishBoth();
+    if (watchLink.isPaired()) publisher.publishWithConfig();
   }
 
   return {
-    publishLater: publisher.publishLater,
+    schedulePublish: publisher.schedulePublish,
 
     /** Starts receiving and publishing. Returns the function that stops both. */
     connect() {
       const subscriptions = [
         watchLink.onMessage((message) => enqueueTask(() => receiveMessage(message))),
         watchLink.onStatusChange(handleStatusChange),
-        config.subscribe(publisher.publishLater),
+        config.subscribe(publisher.schedulePublish),
         calls.subscribe((state, previousState) => {
-          if (hasWatchCallChanged(state, previousState)) publisher.publishLater();
+          if (hasWatchCallChanged(state, previousState)) publisher.schedulePublish();
         }),
       ];
       publisher.start();

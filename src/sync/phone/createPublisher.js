@@ -18,14 +18,14 @@ export function createPublisher({
   const versions = { config: 0, callState: 0 };
   let versionedConfigJson = null;
   let isConfigAcknowledged = false;
-  let areBothDue = false;
+  let isConfigDue = false;
   let isQueued = false;
   let isStarted = false;
   let retryCount = 0;
   let retryTimer = null;
   let publishTimer = null;
 
-  function raiseVersion(kind) {
+  function advanceVersion(kind) {
     versions[kind] = Math.max(versions[kind] + 1, Math.floor(clock.getNowMs()));
   }
 
@@ -43,8 +43,8 @@ export function createPublisher({
   function retrySnapshots() {
     retryTimer = null;
     retryCount += 1;
-    areBothDue ||= !isConfigAcknowledged;
-    if (areBothDue) publish();
+    isConfigDue ||= !isConfigAcknowledged;
+    if (isConfigDue) publishSnapshots();
   }
 
   function scheduleRetry() {
@@ -58,7 +58,7 @@ export function createPublisher({
     try {
       await watchLink.send(envelope);
     } catch {
-      areBothDue = true;
+      isConfigDue = true;
       scheduleRetry();
     }
   }
@@ -68,12 +68,12 @@ export function createPublisher({
     const json = JSON.stringify(payload);
     if (json !== versionedConfigJson) {
       versionedConfigJson = json;
-      raiseVersion('config');
+      advanceVersion('config');
       setConfigAcknowledged(false);
-    } else if (!areBothDue) {
+    } else if (!isConfigDue) {
       return;
     }
-    areBothDue = false;
+    isConfigDue = false;
     sendSnapshot('config', payload);
   }
 
@@ -89,7 +89,7 @@ export function createPublisher({
     if (!isConfigAcknowledged) scheduleRetry();
     if (!callPayload) return;
 
-    raiseVersion('callState');
+    advanceVersion('callState');
     sendSnapshot('callState', {
       ...callPayload,
       configVersion: versions.config,
@@ -98,44 +98,44 @@ export function createPublisher({
   }
 
   /** Uses no timer, so it also works in the background. Calls before it runs are coalesced. */
-  function publish() {
+  function publishSnapshots() {
     if (isQueued) return;
     isQueued = true;
     enqueueTask(sendSnapshots);
   }
 
-  function publishBoth() {
+  function publishWithConfig() {
     resetRetries();
-    areBothDue = true;
-    publish();
+    isConfigDue = true;
+    publishSnapshots();
   }
 
-  function answerRequest({ configVersion, callStateVersion = 0 }) {
+  function receiveRequest({ configVersion, callStateVersion = 0 }) {
     setConfigAcknowledged(configVersion === versions.config);
     if (configVersion > versions.config) {
       versions.config = configVersion;
-      versionedConfigJson = null; // The next send then raises the version.
+      versionedConfigJson = null; // The next send then advances the version.
     }
     versions.callState = Math.max(versions.callState, callStateVersion);
-    publishBoth();
+    publishWithConfig();
   }
 
   return {
-    publish,
-    publishBoth,
-    answerRequest,
+    publishSnapshots,
+    publishWithConfig,
+    receiveRequest,
 
     /** For a change made on the phone, so that the tap renders before a snapshot is built. */
-    publishLater() {
+    schedulePublish() {
       if (!isStarted || !watchLink.isPaired()) return;
       resetRetries();
       clearTimeout(publishTimer);
-      publishTimer = setTimeout(publish, 0);
+      publishTimer = setTimeout(publishSnapshots, 0);
     },
 
     receiveAcknowledgement({ configVersion }) {
       if (configVersion === versions.config) setConfigAcknowledged(true);
-      if (configVersion > versions.config) answerRequest({ configVersion });
+      if (configVersion > versions.config) receiveRequest({ configVersion });
     },
 
     start() {

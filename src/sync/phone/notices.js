@@ -41,7 +41,7 @@ export function separateParallelCall(notices) {
 }
 
 /** A parallel call lasts until a call other than the one it ran beside becomes active. */
-export function followActiveCall(notices, activeCallId) {
+export function reconcileParallelNotice(notices, activeCallId) {
   const notice = findParallelNotice(notices);
   if (!notice || activeCallId === null || activeCallId === notice.phoneCallId) return notices;
   if (activeCallId === notice.callId) return removeNotice(notices, getNoticeKey(notice));

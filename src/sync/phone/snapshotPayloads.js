@@ -1,5 +1,6 @@
 import { CATEGORY_COLORS } from '../../domain/colors';
 import { getActiveLayout, getLayoutButtons } from '../../domain/config';
+import { isReplayInput } from '../../domain/cpr/replay';
 import { getRecentEvents, getTimeline } from '../../domain/events';
 import { memoizeByReference } from '../../domain/memoize';
 import { RECENT_EVENT_COUNT } from '../envelopes';
@@ -28,7 +29,7 @@ export function createCallPayload(record) {
     operation: 'snapshot',
     call: record && createWatchCall(record.call),
     cprSession: record && record.cprSession,
-    lastCprEventAt: getTimeline(events).findLast(isCprInput)?.occurredAt ?? null,
+    lastCprEventAt: getTimeline(events).findLast(isReplayInput)?.occurredAt ?? null,
     recentEvents: getRecentEvents(events, RECENT_EVENT_COUNT).map((event) => ({
       id: event.id,
       title: getEventTitle(event),
@@ -47,8 +48,4 @@ function createWatchButton({ id, label, category, color, drugId, dosePreset }, d
 
 function createWatchCall({ id, startedAt, utcOffsetMinutes }) {
   return { id, startedAt, utcOffsetMinutes };
-}
-
-function isCprInput(event) {
-  return event.type === 'cpr' && event.action !== 'cycleEnd';
 }

@@ -1,4 +1,4 @@
-import { createCall, createCallRecord, endCall } from '../../domain/calls';
+import { createCall, createCallRecord, endCallAtLastEvent } from '../../domain/calls';
 import { getActiveLayout } from '../../domain/config';
 import { createCprDraft } from '../../domain/cpr/drafts';
 import { createButtonDraft, createEvent } from '../../domain/events';
@@ -18,9 +18,9 @@ export function createWatchCallRecord({ id, startedAt, utcOffsetMinutes }, confi
   );
 }
 
-/** Returns an ended CallRecord of zero duration, which widens as events are added. */
+/** Returns an ended CallRecord of zero duration, whose times extend as events are added. */
 export function createRecoveredRecord(watchCall, config) {
-  const record = endCall(createWatchCallRecord(watchCall, config), Date.parse(watchCall.startedAt));
+  const record = endCallAtLastEvent(createWatchCallRecord(watchCall, config));
   return { ...record, call: { ...record.call, label: MESSAGES.watch.recoveredCallLabel } };
 }
 

@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
 import { accept, reject } from '../../domain/result';
-import { createTaskQueue } from '../createTaskQueue';
+import { createTaskQueue } from '../../domain/taskQueue';
 import { parseEnvelope } from '../envelopes';
 import { snapshotSchema } from '../envelopeSchemas';
 import { createWatchSender } from './createWatchSender';

@@ -22,7 +22,7 @@ export const getWatchDisplay = memoizeByReference((state) => {
     cprSession,
     lastCprEventAt,
     recentEvents: recentEvents.slice(0, RECENT_EVENT_COUNT),
-    waitingCount: countWaitingEntries(outbox),
+    pendingCount: countPendingTaps(outbox),
     lastTap: call && lastTap?.callId === call.id ? lastTap : null,
   };
 });
@@ -72,7 +72,7 @@ function applyUndo(view, { payload, previousCprSession }) {
   };
 }
 
-/** A `log` and its `undo` count as one entry. */
-function countWaitingEntries(outbox) {
+/** A `log` and its `undo` count as one tap. */
+function countPendingTaps(outbox) {
   return new Set(outbox.map(({ payload }) => payload.eventId ?? payload.call.id)).size;
 }

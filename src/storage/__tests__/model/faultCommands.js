@@ -97,7 +97,7 @@ export const FAULT_COMMANDS = [
 
   defineCommand('shiftClock', [clockShiftMs], ({ app }, shiftMs) => {
     app.services.clock.shiftTime(shiftMs);
-    app.calls.catchUpCpr();
+    app.calls.logDueCycleEnds();
   }),
 
   defineCommand('restartWithFailedRead', [], async ({ model, system, app }) => {

@@ -140,7 +140,7 @@ function restartPhone({ phone, model }) {
 }
 
 function restartWatch({ watch }, seed) {
-  const canReinstall = watch.getDisplay().waitingCount === 0;
+  const canReinstall = watch.getDisplay().pendingCount === 0;
   return canReinstall && seed % 3 === 0 ? watch.reinstall() : watch.launch();
 }
 

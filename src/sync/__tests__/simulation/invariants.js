@@ -67,7 +67,7 @@ function assertWatchMatchesPhone({ phone, watch }) {
   expect(watch.getDisplay().call?.id ?? null).toBe(
     parallelNotice?.callId ?? phone.getActiveCallId(),
   );
-  expect(watch.getDisplay().waitingCount).toBe(0);
+  expect(watch.getDisplay().pendingCount).toBe(0);
   expect(phone.stores.sync.getState().isConfigAcknowledged).toBe(true);
   expect(jest.getTimerCount()).toBe(0);
 }
