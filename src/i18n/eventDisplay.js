@@ -1,0 +1,15 @@
+import { getPreviousRateEvent } from '../domain/medications/infusions';
+import cpr from './cpr';
+import medications from './medications';
+
+/** Returns the value that follows an event's label, such as "50 mcg IV" or "200 J", or null. */
+export function formatEventValue(events, event) {
+  if (event.type === 'cpr') return cpr.describeValue(event);
+  if (event.type !== 'medication') return null;
+  return medications.describeEventBriefly(event, getPreviousRateEvent(events, event));
+}
+
+/** Returns the label with its value: "Fentanyl 50 mcg IV". */
+export function formatEventTitle(events, event) {
+  return [event.label, formatEventValue(events, event)].filter(Boolean).join(' ');
+}
