@@ -17,6 +17,7 @@ export function createCall({ id, startedAtMs, utcOffsetMinutes, layoutId, create
     createdOn,
     utcOffsetMinutes,
     mergedIntoCallId: null,
+    epinephrineDrugIds: [],
   };
 }
 

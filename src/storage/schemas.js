@@ -80,6 +80,7 @@ export const callRecordSchema = v.looseObject({
     createdOn: v.string(),
     utcOffsetMinutes: v.number(),
     mergedIntoCallId: optionalString,
+    epinephrineDrugIds: v.optional(v.array(v.string()), []),
   }),
   events: v.array(eventSchema),
   // A cache of a value derived from the events.

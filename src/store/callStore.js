@@ -11,7 +11,7 @@ export function createCallStore({ services, repository, config }) {
   const { clock, generateId } = services;
 
   return createStore((set, get) => ({
-    ...createRecordActions({ set, get, services, repository }),
+    ...createRecordActions({ set, get, services, repository, config }),
     ...createEventActions({ set, get, services }),
 
     /** Returns the id of the active call, which starts at tapTimeMs unless one is running. */

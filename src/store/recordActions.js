@@ -1,17 +1,20 @@
 import { endCallAtLastEvent } from '../domain/calls';
 import { reconcileCpr } from '../domain/cpr/reconcile';
+import { recordEpinephrineDrug } from '../domain/medications/epinephrine';
 import { accept, reject } from '../domain/result';
 import { runBestEffort } from '../services/runBestEffort';
 import { compareByStartedAt } from '../storage/indexEntries';
 
 /** Returns the part of the call store that loads, saves and releases CallRecords. */
-export function createRecordActions({ set, get, services, repository }) {
+export function createRecordActions({ set, get, services, repository, config }) {
   // A handle is `{ openCount, loadPromise }`, shared by everyone who has the call open.
   const handlesById = new Map();
 
-  function reconcileRecord(record) {
+  function reconcileRecord(record, previousRecord = null) {
     const { clock, generateId } = services;
-    return reconcileCpr(record, { nowMs: clock.getNowMs(), generateId });
+    const { epinephrineDrugId } = config.getState().settings;
+    const nextRecord = recordEpinephrineDrug(previousRecord, record, epinephrineDrugId);
+    return reconcileCpr(nextRecord, { nowMs: clock.getNowMs(), generateId });
   }
 
   // Saves before it sets state, so whatever a subscriber writes is queued after the record.
@@ -99,7 +102,7 @@ export function createRecordActions({ set, get, services, repository }) {
       const result = change(previousRecord);
       if (result.error) return result;
 
-      const record = reconcileRecord(result.value);
+      const record = reconcileRecord(result.value, previousRecord);
       return record === previousRecord ? accept(record) : commitRecord(record);
     },
 

@@ -1,5 +1,5 @@
 import { getTimeline } from '../events';
-import { isEpinephrineDose } from '../medications/drugs';
+import { isEpinephrineDose } from '../medications/epinephrine';
 import { isArrestEvent } from './episodes';
 
 /** Returns the shock, rhythm and epinephrine figures of a call. */
@@ -10,7 +10,7 @@ export function getCprOverview(record, epinephrineDrugId) {
   // usually the time of its entry, may read as the last arrest dose.
   const epinephrineDoses = timeline.filter(
     (event) =>
-      isEpinephrineDose(event, epinephrineDrugId) &&
+      isEpinephrineDose(event, record.call, epinephrineDrugId) &&
       !event.isPriorToCare &&
       isArrestEvent(record, event),
   );

@@ -4,10 +4,7 @@ import { memoizeByReference } from '../memoize';
 import { accept, reject } from '../result';
 import { foldText, normalizeText, parseRequiredText } from '../text';
 import { DRUG_ALIASES } from './aliases';
-import { isDoseEvent } from './drafts';
 import { parseChoice } from './units';
-
-const EPINEPHRINE_NAMES = ['epinephrine', 'adrenaline'];
 
 // Cached, because the picker sorts and searches up to 200 drugs on each keystroke.
 const getFoldedName = memoizeByReference((drug) => foldText(drug.name));
@@ -96,24 +93,8 @@ export function findDrugByName(drugs, name) {
   return drugs.find((drug) => getDrugNameKey(drug) === nameKey) ?? null;
 }
 
-/** Returns the drug with epinephrineDrugId, else the one named epinephrine, else null. */
-export function findEpinephrineDrug(drugs, epinephrineDrugId) {
-  const chosenDrug = drugs.find(({ id }) => id === epinephrineDrugId);
-  return chosenDrug ?? drugs.find(({ name }) => isEpinephrineName(name)) ?? null;
-}
-
-export function isEpinephrineDose(event, epinephrineDrugId) {
-  return (
-    isDoseEvent(event) && (event.drugId === epinephrineDrugId || isEpinephrineName(event.label))
-  );
-}
-
-// The whole name must match: "Norepinephrine" contains "epinephrine".
-function isEpinephrineName(name) {
-  return EPINEPHRINE_NAMES.includes(getNameKey(name));
-}
-
-function getNameKey(name) {
+/** Returns the form of `name` in which two names of one drug are equal. */
+export function getNameKey(name) {
   return normalizeText(name).toLowerCase();
 }
 

@@ -24,7 +24,14 @@ export function addMergedEvents(target, source) {
     .filter((event) => !targetEventIds.has(event.id))
     .map((event) => ({ ...event, callId: target.call.id }));
   const call = [source.call.startedAt, source.call.endedAt].reduce(extendCallTimes, target.call);
-  return { ...target, call, events: [...target.events, ...movedEvents] };
+  const epinephrineDrugIds = [
+    ...new Set([...call.epinephrineDrugIds, ...source.call.epinephrineDrugIds]),
+  ];
+  return {
+    ...target,
+    call: { ...call, epinephrineDrugIds },
+    events: [...target.events, ...movedEvents],
+  };
 }
 
 /** The emptied source remains as a redirect, also after its target is deleted, so it has no text. */

@@ -1,7 +1,7 @@
 import { getArrestEpisodes } from '../cpr/episodes';
 import { getTimeline, isEnteredEvent } from '../events';
 import { isDoseEvent } from '../medications/drafts';
-import { isEpinephrineDose } from '../medications/drugs';
+import { isEpinephrineDose } from '../medications/epinephrine';
 import { getHighestRates, getInfusionCourses } from '../medications/infusions';
 import { getDoseTotals } from '../medications/totals';
 
@@ -17,7 +17,8 @@ export function summarizeCall(record, { nowMs, epinephrineDrugId }) {
   const arrests = getArrestEpisodes(record, nowMs).map((episode) => ({
     ...episode,
     firstEpinephrineDose:
-      episode.events.find((event) => isEpinephrineDose(event, epinephrineDrugId)) ?? null,
+      episode.events.find((event) => isEpinephrineDose(event, record.call, epinephrineDrugId)) ??
+      null,
   }));
 
   const summarizedEvents = new Set([

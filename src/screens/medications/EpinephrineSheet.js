@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { findEpinephrineDrug } from '../../domain/medications/drugs';
+import { findEpinephrineDrug } from '../../domain/medications/epinephrine';
 import { useStores } from '../../hooks/useStores';
 import { MESSAGES } from '../../i18n';
 import MedicationSheet from './MedicationSheet';

@@ -116,6 +116,14 @@ test('an ended call keeps every type of event', async () => {
   ]);
 });
 
+test('an ended call keeps its epinephrine drug', async () => {
+  const { call, events } = await openArrestCall();
+
+  const { drugId } = events.find((event) => event.label === 'Epinephrine');
+
+  expect(call.epinephrineDrugIds).toEqual([drugId]);
+});
+
 test('a deleted event stays deleted', async () => {
   const { events } = await openArrestCall();
 

@@ -1,23 +1,8 @@
 import { formatError } from '../../../i18n';
 import { COMMON_DRUGS } from '../../../i18n/commonDrugs';
 import { createDefaultConfig } from '../../config';
-import {
-  addDrugs,
-  deleteDrug,
-  findEpinephrineDrug,
-  isEpinephrineDose,
-  searchDrugs,
-  sortDrugs,
-  updateDrug,
-} from '../drugs';
-import {
-  createDose,
-  createDrug,
-  createStart,
-  EPINEPHRINE,
-  FENTANYL,
-  NOREPINEPHRINE,
-} from './fixtures';
+import { addDrugs, deleteDrug, searchDrugs, sortDrugs, updateDrug } from '../drugs';
+import { createDrug, EPINEPHRINE, FENTANYL } from './fixtures';
 
 const blankConfig = createDefaultConfig('layout');
 const config = { ...blankConfig, drugs: [FENTANYL, EPINEPHRINE] };
@@ -103,34 +88,6 @@ describe('deleteDrug', () => {
       deleteDrug({ ...config, settings }, EPINEPHRINE.id).value.settings.epinephrineDrugId,
     ).toBeNull();
   });
-});
-
-describe('findEpinephrineDrug', () => {
-  test.each(['Epinephrine', 'EPINEPHrine', 'adrenaline'])('matches the name %s', (name) => {
-    expect(findEpinephrineDrug([NOREPINEPHRINE, createDrug(name)], null).name).toBe(name);
-  });
-
-  test.each(['Norepinephrine', 'Noradrenaline', 'Epinephrine push dose'])(
-    'does not match %s',
-    (name) => {
-      expect(findEpinephrineDrug([createDrug(name)], null)).toBeNull();
-    },
-  );
-
-  test('prefers epinephrineDrugId to the name', () => {
-    const chosenDrug = createDrug('Epi 0.1 mg/mL');
-
-    expect(findEpinephrineDrug([EPINEPHRINE, chosenDrug], chosenDrug.id)).toBe(chosenDrug);
-  });
-});
-
-test.each([
-  ['a dose named Epinephrine', createDose(1, EPINEPHRINE, 1), true],
-  ['a dose of the chosen drug', createDose(1, createDrug('Epi'), 1), true],
-  ['a norepinephrine dose', createDose(1, NOREPINEPHRINE, 16), false],
-  ['an epinephrine infusion', createStart(1, EPINEPHRINE, 5), false],
-])('isEpinephrineDose classifies %s', (_, event, expected) => {
-  expect(isEpinephrineDose(event, 'epi')).toBe(expected);
 });
 
 test('sorting ignores case and accents', () => {

@@ -1,6 +1,6 @@
 import { isArrestOngoing } from '../../../domain/cpr/session';
 import { createRepeatDraft } from '../../../domain/medications/drafts';
-import { findEpinephrineDrug } from '../../../domain/medications/drugs';
+import { findEpinephrineDrug } from '../../../domain/medications/epinephrine';
 import { formatDose } from '../../../domain/medications/format';
 import { findRepeatableDose } from '../../../domain/medications/prefill';
 import useLogEvent from '../../../hooks/useLogEvent';

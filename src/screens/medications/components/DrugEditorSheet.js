@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { Button, Card, Sheet, SwitchField } from '../../../components';
-import { findEpinephrineDrug } from '../../../domain/medications/drugs';
+import { findEpinephrineDrug } from '../../../domain/medications/epinephrine';
 import useOverlays from '../../../hooks/useOverlays';
 import { useStores } from '../../../hooks/useStores';
 import { MESSAGES } from '../../../i18n';
