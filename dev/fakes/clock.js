@@ -17,3 +17,15 @@ export function createFakeClock({ utcOffsetMinutes = 0 } = {}) {
     },
   };
 }
+
+/** Returns a clock that changes only through setNowMs, in the zone of `deviceClock`. */
+export function createManualClock(deviceClock) {
+  let nowMs = deviceClock.getNowMs();
+  return {
+    getUtcOffsetMinutes: deviceClock.getUtcOffsetMinutes,
+    getNowMs: () => nowMs,
+    setNowMs(timeMs) {
+      nowMs = Math.round(timeMs);
+    },
+  };
+}

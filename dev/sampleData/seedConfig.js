@@ -1,6 +1,6 @@
 import { getActiveLayout } from '../../src/domain/config';
 
-/** Returns the value of `result`, or throws: seed data that a rule refuses is a defect. */
+/** Returns the value of `result`, or throws: seed data that a rule rejects is a defect. */
 export function requireValue(result) {
   if (result.error) throw new Error(`expected a value, received ${JSON.stringify(result.error)}`);
   return result.value;

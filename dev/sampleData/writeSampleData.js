@@ -1,11 +1,11 @@
 import { getActiveLayout } from '../../src/domain/config';
-import { createCprDraft } from '../../src/domain/cpr/drafts';
-import { createButtonDraft, createFreeTextDraft, getTimeline } from '../../src/domain/events';
-import { createMedicationDraft } from '../../src/domain/medications/drafts';
+import { getTimeline } from '../../src/domain/events';
 import { DAY_MS, HOUR_MS, MINUTE_MS, toIsoString } from '../../src/domain/time';
+import { createManualClock } from '../fakes/clock';
+import { replayCall } from './replayCall';
 import { SAMPLE_CALLS } from './sampleCalls';
 import { SAMPLE_BUTTONS, SAMPLE_DRUGS } from './sampleConfig';
-import { requireValue, seedConfig } from './seedConfig';
+import { seedConfig } from './seedConfig';
 import { seedStorage } from './seedStorage';
 
 const CALL_COUNT = 22;
@@ -33,18 +33,6 @@ export function writeSampleData(services) {
   });
 }
 
-/** Returns a clock that stands still until setNowMs, in the zone of `deviceClock`. */
-export function createManualClock(deviceClock) {
-  let nowMs = deviceClock.getNowMs();
-  return {
-    getUtcOffsetMinutes: deviceClock.getUtcOffsetMinutes,
-    getNowMs: () => nowMs,
-    setNowMs(timeMs) {
-      nowMs = Math.round(timeMs);
-    },
-  };
-}
-
 export function seedSampleConfig(stores, nowMs) {
   seedConfig(stores, { drugs: SAMPLE_DRUGS, buttons: SAMPLE_BUTTONS });
   const config = stores.config.getState();
@@ -53,31 +41,6 @@ export function seedSampleConfig(stores, nowMs) {
   config.duplicateLayout(layoutId, 'Interfacility');
   config.renameLayout(layoutId, 'Scene flight');
   config.setLayoutColumns(layoutId, 3);
-}
-
-/** Starts a call at startedAtMs, logs its steps on a manual `clock`, and returns its id. */
-export function replayCall(stores, clock, { label, steps }, startedAtMs) {
-  const calls = stores.calls.getState();
-  clock.setNowMs(startedAtMs);
-  const callId = calls.startCall();
-  calls.renameCall(callId, label);
-  for (const [offsetMinutes, entry] of steps) {
-    clock.setNowMs(startedAtMs + offsetMinutes * MINUTE_MS);
-    calls.logDueCycleEnds();
-    const { note = null, isPriorToCare = false } = entry;
-    const draft = { ...createDraft(entry, stores.config.getState()), note, isPriorToCare };
-    requireValue(calls.logEvent(draft, clock.getNowMs()));
-  }
-  return callId;
-}
-
-function createDraft(entry, { buttons, drugs, settings }) {
-  if (entry.text) return requireValue(createFreeTextDraft(entry.text));
-  if (entry.action) return createCprDraft(entry.action, { ...settings, ...entry });
-  if (entry.button) return createButtonDraft(buttons.find(({ label }) => label === entry.button));
-  const drug = drugs.find(({ name }) => name === entry.drug);
-  const buttonId = buttons.find(({ drugId }) => drugId === drug.id)?.id;
-  return createMedicationDraft(drug, { ...entry, buttonId });
 }
 
 function markDocumented(stores, callId, fraction) {

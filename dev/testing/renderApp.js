@@ -2,10 +2,10 @@ import { act, render, screen, userEvent } from '@testing-library/react-native';
 import { View } from 'react-native';
 
 import App from '../../App';
-import { getCallKey } from '../../src/storage/keys';
 import { createFakeServices } from '../fakes';
 import { seedConfig } from '../sampleData/seedConfig';
 import { seedStorage } from '../sampleData/seedStorage';
+import { getStoredRecords } from './getStoredRecords';
 
 export const TEST_START_TIME = '2027-01-08T14:02:00.000Z';
 
@@ -47,12 +47,9 @@ export async function renderApp({
     await advanceTime(0);
   }
 
-  /** Returns every CallRecord in storage, in the order of creation. */
   async function readStoredRecords() {
     await advanceTime(0);
-    return [...services.storage.values]
-      .filter(([key]) => key.startsWith(getCallKey('')))
-      .map(([, json]) => JSON.parse(json));
+    return getStoredRecords(services.storage);
   }
 
   async function readStoredEvents() {

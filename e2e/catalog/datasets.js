@@ -1,4 +1,6 @@
 const { createFakeServices } = require('../../dev/fakes');
+const { createManualClock } = require('../../dev/fakes/clock');
+const { replayCall } = require('../../dev/sampleData/replayCall');
 const {
   CARDIAC_ARREST,
   SCENE_TRAUMA,
@@ -6,11 +8,7 @@ const {
 } = require('../../dev/sampleData/sampleCalls');
 const { seedConfig } = require('../../dev/sampleData/seedConfig');
 const { seedStorage } = require('../../dev/sampleData/seedStorage');
-const {
-  createManualClock,
-  replayCall,
-  writeSampleData,
-} = require('../../dev/sampleData/writeSampleData');
+const { writeSampleData } = require('../../dev/sampleData/writeSampleData');
 const { getActiveLayout } = require('../../src/domain/config');
 const { LIMITS } = require('../../src/domain/limits');
 const { MINUTE_MS, toIsoString } = require('../../src/domain/time');

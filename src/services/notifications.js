@@ -41,7 +41,7 @@ export function createNotificationsService() {
 
     /**
      * Replaces every pending notification with `requests`: `{ id, title, body, fireAtMs, hasSound }`.
-     * Calls are serialized, so a cancellation cannot overtake the schedule that it cancels.
+     * Calls are serialized, so a cancellation cannot run before the schedule that it cancels.
      */
     replaceSchedule: (requests) => enqueueTask(() => replacePendingRequests(requests)),
 

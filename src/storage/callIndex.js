@@ -43,7 +43,7 @@ export function createCallIndex(database, metadata) {
     );
   }
 
-  // A new page is stored before metadata counts it, so an absent page always means damage.
+  // A new page is stored before metadata counts it, so an absent page always means corruption.
   function allocatePage() {
     if (pageCount === 0 || entriesByPage.get(pageCount - 1).size >= INDEX_PAGE_SIZE) {
       setPage(pageCount, []);

@@ -3,14 +3,14 @@ import { getCallIdFromKey, getIndexKey, isCallKey } from './keys';
 import { indexPageSchema } from './schemas';
 
 /**
- * Reads `pages` in descending order until canStop(lastReadPage, entryCount). If one is damaged,
- * reads them all and rebuilds the damaged ones from the calls that are listed nowhere else;
+ * Reads `pages` in descending order until canStop(lastReadPage, entryCount). If one is corrupt,
+ * reads them all and rebuilds the corrupt ones from the calls that are listed nowhere else;
  * isIndexed(callId) identifies the calls that the caller accounts for outside `pages`.
  * Resolves to a list of `{ page, entries, isRebuilt }` and writes nothing.
  */
 export async function readIndexPages(database, pages, { isIndexed, canStop = () => false }) {
   const intactPages = [];
-  const damagedPages = [];
+  const corruptPages = [];
   const listedIds = new Set();
 
   for (const page of [...pages].reverse()) {
@@ -19,14 +19,14 @@ export async function readIndexPages(database, pages, { isIndexed, canStop = () 
       intactPages.push({ page, entries, isRebuilt: false });
       entries.forEach((entry) => listedIds.add(entry.id));
     } else {
-      damagedPages.unshift(page);
+      corruptPages.unshift(page);
     }
-    if (damagedPages.length === 0 && canStop(page, listedIds.size)) break;
+    if (corruptPages.length === 0 && canStop(page, listedIds.size)) break;
   }
-  if (damagedPages.length === 0) return intactPages;
+  if (corruptPages.length === 0) return intactPages;
 
   const { entries } = await scanCalls(database, (id) => !listedIds.has(id) && !isIndexed(id));
-  return [...intactPages, ...distributeEntries(entries, damagedPages)];
+  return [...intactPages, ...distributeEntries(entries, corruptPages)];
 }
 
 /**

@@ -61,7 +61,7 @@ async function readIndex(database, metadata) {
   return { metadata, pages };
 }
 
-/** For absent or damaged metadata. A fresh install is the case with no calls. */
+/** For absent or corrupt metadata. A fresh install is the case with no calls. */
 async function rebuildIndex(database) {
   const { entries, dirtyIds } = await scanCalls(database);
   const indexPageCount = Math.ceil(entries.length / INDEX_PAGE_SIZE);

@@ -76,7 +76,7 @@ export function createLifecycleStore({ services, repository, writeQueue, config,
       },
 
       /**
-       * If unreadableKey fails again, treats it as damaged: a call is listed as unreadable, the
+       * If unreadableKey fails again, treats it as corrupt: a call is listed as unreadable, the
        * index is rebuilt, and config or sync state returns to its default.
        */
       launchWithoutUnreadableKey() {

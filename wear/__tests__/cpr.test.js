@@ -107,16 +107,18 @@ describe('timer', () => {
     expect(watch.getByText('Cycle 2')).toBeVisible();
   });
 
-  test('counts a pause upward without adding it to the total', async () => {
-    const { watch, pressWatchButton } = await renderRunningCpr();
-    await advanceTime(4000);
-    await pressWatchButton('Pulse check');
+  test.each(['Time paused +0:07', 'Total CPR time 00:04'])(
+    'shows "%s" after 4 s of CPR and a pause of 7 s',
+    async (name) => {
+      const { watch, pressWatchButton } = await renderRunningCpr();
+      await advanceTime(4000);
 
-    await advanceTime(7000);
+      await pressWatchButton('Pulse check');
+      await advanceTime(7000);
 
-    expect(watch.getByRole('timer', { name: 'Time paused +0:07' })).toBeVisible();
-    expect(watch.getByRole('timer', { name: 'Total CPR time 00:04' })).toBeVisible();
-  });
+      expect(watch.getByRole('timer', { name })).toBeVisible();
+    },
+  );
 
   test('appears in the CPR button of the call screen', async () => {
     const { watch, pressWatchButton } = await renderRunningCpr();

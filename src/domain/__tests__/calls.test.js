@@ -5,11 +5,13 @@ import {
   createEndedRecord,
   createTestEvent,
   getTimeMs,
-  START_MS,
+  START_TIME_MS,
 } from './recordFixtures';
 
 test('the default label is the local start time', () => {
-  expect(createCall({ startedAtMs: START_MS, utcOffsetMinutes: -360 }).label).toBe('Call 08:02');
+  expect(createCall({ startedAtMs: START_TIME_MS, utcOffsetMinutes: -360 }).label).toBe(
+    'Call 08:02',
+  );
 });
 
 test('endedAt equals startedAt when the clock has moved before the start', () => {

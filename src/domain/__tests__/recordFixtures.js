@@ -1,10 +1,11 @@
 import { createCall, createCallRecord, endCall } from '../calls';
 import { createEvent } from '../events';
+import { SECOND_MS } from '../time';
 
-export const START_MS = Date.parse('2027-01-08T14:02:00.000Z');
+export const START_TIME_MS = Date.parse('2027-01-08T14:02:00.000Z');
 
 /** Returns the time that is `seconds` after the start of the fixture call. */
-export const getTimeMs = (seconds) => START_MS + seconds * 1000;
+export const getTimeMs = (seconds) => START_TIME_MS + Math.round(seconds * SECOND_MS);
 
 export function createTestEvent(id, seconds, fields) {
   const timeMs = getTimeMs(seconds);
@@ -15,9 +16,9 @@ export function createTestEvent(id, seconds, fields) {
 export function createActiveRecord(events = []) {
   const call = createCall({
     id: 'call',
-    startedAtMs: START_MS,
+    startedAtMs: START_TIME_MS,
     utcOffsetMinutes: 0,
-    layoutId: 'l',
+    layoutId: 'layout',
   });
   return { ...createCallRecord(call), events };
 }

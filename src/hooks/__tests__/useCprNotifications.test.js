@@ -1,7 +1,8 @@
 import { renderHook } from '@testing-library/react-native';
 
 import { createFakeServices } from '../../../dev/fakes';
-import { createRecord, toTimeMs } from '../../domain/cpr/__tests__/cprRecords';
+import { getTimeMs } from '../../domain/__tests__/recordFixtures';
+import { createRecord } from '../../domain/cpr/__tests__/cprRecords';
 import useCprNotifications from '../useCprNotifications';
 import { ServicesContext } from '../useServices';
 
@@ -9,7 +10,7 @@ const START = ['start', 0.25];
 
 /** Renders the hook in the background. `updateSession` stands for a change made from the watch. */
 function renderInBackground({ soundOn = true } = {}) {
-  jest.useFakeTimers({ now: toTimeMs(10) });
+  jest.useFakeTimers({ now: getTimeMs(10) });
   const services = createFakeServices();
   const { rerender } = renderHook((session) => useCprNotifications(session, soundOn), {
     initialProps: createRecord([START]).cprSession,
@@ -18,7 +19,7 @@ function renderInBackground({ soundOn = true } = {}) {
   services.appState.setIsActive(false);
 
   function updateSession(actions, nowSeconds) {
-    jest.setSystemTime(toTimeMs(nowSeconds));
+    jest.setSystemTime(getTimeMs(nowSeconds));
     rerender(createRecord([START, ...actions], nowSeconds).cprSession);
   }
   return { notifications: services.notifications, updateSession, rerender };
@@ -43,7 +44,7 @@ test('a resume moves the schedule by the length of the pause', () => {
     30,
   );
 
-  expect(notifications.getScheduled()[0].fireAtMs).toBe(toTimeMs(131));
+  expect(notifications.getScheduled()[0].fireAtMs).toBe(getTimeMs(131));
 });
 
 test('an event between a cycle boundary and its alert does not cancel the alert', () => {

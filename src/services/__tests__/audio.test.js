@@ -54,7 +54,7 @@ test('plays in silent mode and mixes with other audio', async () => {
   });
 });
 
-test('creates one player a sound, which keeps the audio session active', async () => {
+test('concurrent calls create each of the three players once, with keepAudioSessionActive', async () => {
   const { audio } = setUpAudio();
 
   await Promise.all([audio.prepare(), audio.playCue('warning'), audio.setMetronome(110)]);
@@ -96,7 +96,7 @@ test('the playback rate is bpm / 110', async () => {
   expect(players.metronome.playbackRate).toBeCloseTo(1.1);
 });
 
-test('an unchanged bpm does not touch a playing metronome', async () => {
+test('an unchanged bpm performs no operation on a playing metronome', async () => {
   const { audio, players } = setUpAudio();
   await audio.setMetronome(100);
   const operationCount = players.metronome.operations.length;

@@ -66,7 +66,7 @@ test('a request without sound still vibrates', async () => {
   });
 });
 
-test('a cancellation does not overtake the schedule before it', async () => {
+test('a cancellation runs after the schedule requested before it', async () => {
   const { service, pendingRequests } = setUpNotifications();
 
   await Promise.all([service.replaceSchedule([REQUEST]), service.replaceSchedule([])]);
@@ -94,7 +94,7 @@ test('a failed replacement does not block the next', async () => {
   expect(pendingRequests).toHaveLength(1);
 });
 
-test('a "denied" status before the first prompt can still be asked', async () => {
+test('a "denied" status before the first prompt keeps canAskAgain', async () => {
   const { service } = setUpNotifications();
   Notifications.getPermissionsAsync.mockResolvedValue({
     status: 'denied',

@@ -107,7 +107,7 @@ test('an absent key reads as null once a locked device is unlocked', async () =>
 describe('a value of 2.1 MB in UTF-8', () => {
   const largeText = '気'.repeat(700_000);
 
-  test('is refused on Android, which keeps the readable earlier value', async () => {
+  test('is rejected on Android, which keeps the readable earlier value', async () => {
     jest.replaceProperty(Platform, 'OS', 'android');
     const { storage, readAfterRestart } = setUpStorage();
     await storage.writeValue(KEY, '"earlier"');

@@ -1,14 +1,14 @@
+import { flushPromises } from '../../../dev/testing/flushPromises';
 import { createCall, createCallRecord } from '../../domain/calls';
 import { isCallKey } from '../keys';
 import {
-  flushPromises,
   getActiveLabels,
   installFakeTimers,
   launchApp,
   loadHistoryIds,
   logEndedCalls,
   logText,
-  START_MS,
+  START_TIME_MS,
 } from './launchApp';
 
 beforeEach(installFakeTimers);
@@ -37,7 +37,7 @@ describe('the active call', () => {
     expect(await measureTap(0)).toMatchObject([{ isCall: true }]);
   });
 
-  test('the size of that write does not depend on history', async () => {
+  test('the write size of a tap does not depend on history', async () => {
     expect(await measureTap(250)).toEqual(await measureTap(0));
   });
 
@@ -59,7 +59,7 @@ describe('the active call', () => {
   test('a second active call cannot be inserted', async () => {
     const app = await launchApp();
     app.calls.startCall();
-    const call = createCall({ id: 'other', startedAtMs: START_MS, utcOffsetMinutes: 0 });
+    const call = createCall({ id: 'other', startedAtMs: START_TIME_MS, utcOffsetMinutes: 0 });
 
     expect(app.calls.insertRecord(createCallRecord(call)).error.code).toBe('callAlreadyActive');
   });
@@ -105,13 +105,20 @@ describe('launch', () => {
   });
 });
 
+test('history.isComplete is false until all index pages are loaded', async () => {
+  const { app } = await launchWithHistory(260);
+  expect(app.history.isComplete).toBe(false);
+
+  await app.history.loadAllEntries();
+
+  expect(app.history.isComplete).toBe(true);
+});
+
 describe('an ended call', () => {
   test('is listed once all index pages are loaded', async () => {
     const { app, callIds } = await launchWithHistory(260);
-    expect(app.history.isComplete).toBe(false);
 
     expect(await loadHistoryIds(app)).toEqual(callIds);
-    expect(app.history.isComplete).toBe(true);
   });
 
   test('shows an edit in History while it is still open', async () => {
@@ -166,7 +173,7 @@ describe('an ended call', () => {
     expect(app.calls.records).toEqual({});
   });
 
-  test('an unknown id gives callNotFound', async () => {
+  test('with an unknown id is rejected with callNotFound', async () => {
     const app = await launchApp();
 
     expect((await app.calls.openCall('unknown')).error.code).toBe('callNotFound');

@@ -1,6 +1,6 @@
+import { flushPromises } from '../../../dev/testing/flushPromises';
 import { METADATA_KEY, SYNC_KEY } from '../keys';
 import {
-  flushPromises,
   getActiveLabels,
   getStoredText,
   installFakeTimers,
@@ -54,20 +54,23 @@ describe('Delete call', () => {
     [1, 'kept'],
     [2, 'deleted'],
     [3, 'deleted'],
-  ])('killed after %i of its 4 writes, leaves the call wholly %s', async (writeCount, outcome) => {
-    const app = await launchApp();
-    const callId = await logPrivateCall(app);
-    app.storage.killAfterWrites(writeCount);
-    app.calls.deleteCall(callId);
-    await flushPromises();
+  ])(
+    'killed after %i of its 4 writes, leaves the call completely %s',
+    async (writeCount, outcome) => {
+      const app = await launchApp();
+      const callId = await logPrivateCall(app);
+      app.storage.killAfterWrites(writeCount);
+      app.calls.deleteCall(callId);
+      await flushPromises();
 
-    const nextApp = await app.restart();
+      const nextApp = await app.restart();
 
-    expect(await loadHistoryIds(nextApp)).toEqual(outcome === 'kept' ? [callId] : []);
-    expect(getStoredText(nextApp).includes('Private')).toBe(outcome === 'kept');
-  });
+      expect(await loadHistoryIds(nextApp)).toEqual(outcome === 'kept' ? [callId] : []);
+      expect(getStoredText(nextApp).includes('Private')).toBe(outcome === 'kept');
+    },
+  );
 
-  test('is refused for the active call', async () => {
+  test('is rejected for the active call', async () => {
     const app = await launchApp();
     const callId = app.calls.startCall();
 
@@ -133,16 +136,23 @@ describe('Delete all data', () => {
     },
   );
 
-  test('discards an event that could not be saved, and its error', async () => {
-    const app = await launchWithPrivateText();
-    app.storage.failNextWritePartially();
-    logText(app, 'Private unsaved event');
-    await flushPromises();
+  describe('after a failed write', () => {
+    async function deleteAfterFailedWrite() {
+      const app = await launchWithPrivateText();
+      app.storage.failNextWritePartially();
+      logText(app, 'Private unsaved event');
+      await flushPromises();
+      await deleteAllData(app);
+      return app;
+    }
 
-    await deleteAllData(app);
+    test('discards the unsaved event', async () => {
+      expect(getStoredText(await deleteAfterFailedWrite())).not.toContain('Private');
+    });
 
-    expect(getStoredText(app)).not.toContain('Private');
-    expect(app.lifecycle.hasSaveError).toBe(false);
+    test('clears hasSaveError', async () => {
+      expect((await deleteAfterFailedWrite()).lifecycle.hasSaveError).toBe(false);
+    });
   });
 
   test('keeps a call that starts before the deletion is stored', async () => {
@@ -176,7 +186,7 @@ describe('Delete all data', () => {
     expect(app.config.settings.disclaimerAcceptedAt).toBe(ACCEPTED_AT);
   });
 
-  test('brings the disclaimer back at the next launch, also after a settings change', async () => {
+  test('shows the disclaimer at the next launch, also after a settings change', async () => {
     const app = await launchWithPrivateText();
 
     await deleteAllData(app);

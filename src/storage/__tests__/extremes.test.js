@@ -1,8 +1,9 @@
+import { flushPromises } from '../../../dev/testing/flushPromises';
 import { createCprDraft } from '../../domain/cpr/drafts';
 import { LIMITS } from '../../domain/limits';
 import { accept } from '../../domain/result';
-import { HOUR_MS } from '../../domain/time';
-import { flushPromises, installFakeTimers, launchApp, logText } from './launchApp';
+import { DAY_MS, HOUR_MS } from '../../domain/time';
+import { installFakeTimers, launchApp, logText } from './launchApp';
 
 beforeEach(installFakeTimers);
 
@@ -34,7 +35,7 @@ describe('a call at the event limit, with the longest text in three-byte charact
     expect(nextApp.calls.records[callId].events).toHaveLength(LIMITS.eventsPerCall);
   });
 
-  test('refuses another tap without a write', async () => {
+  test('rejects another tap without a write', async () => {
     const { app } = await launchWithFullCall();
     app.storage.writtenKeys.length = 0;
 
@@ -57,7 +58,7 @@ describe('a call at the event limit, with the longest text in three-byte charact
 
 describe.each([
   { change: 'back an hour', shiftMs: -HOUR_MS, cycleEndCount: 0 },
-  { change: 'forward a year', shiftMs: 365 * 24 * HOUR_MS, cycleEndCount: 120 },
+  { change: 'forward a year', shiftMs: 365 * DAY_MS, cycleEndCount: 120 },
 ])('the clock set $change during CPR', ({ shiftMs, cycleEndCount }) => {
   async function restartAfterShift() {
     const app = await launchApp();

@@ -1,17 +1,14 @@
 import { createFakeServices } from '../../../dev/fakes';
 import { createFakeStorage } from '../../../dev/fakes/storage';
+import { flushPromises } from '../../../dev/testing/flushPromises';
+import { MINUTE_MS } from '../../domain/time';
 import { createStores } from '../../store/createStores';
 
-export const START_MS = Date.parse('2026-03-14T14:00:00.000Z');
+export const START_TIME_MS = Date.parse('2026-03-14T14:00:00.000Z');
 
-/** Freezes the clock at START_MS. setImmediate stays real for flushPromises. */
+/** Freezes the clock at START_TIME_MS. setImmediate stays real for flushPromises. */
 export function installFakeTimers() {
-  jest.useFakeTimers({ now: START_MS, doNotFake: ['setImmediate'] });
-}
-
-/** Resolves when nothing can run without a timer. Unlike waitForWrites, also after a kill. */
-export function flushPromises() {
-  return new Promise((resolve) => setImmediate(resolve));
+  jest.useFakeTimers({ now: START_TIME_MS, doNotFake: ['setImmediate'] });
 }
 
 /** Launches the real stores over fakes. Each store's name is a getter of its current state. */
@@ -50,7 +47,7 @@ export async function logEndedCalls(app, callCount, eventLabel = 'Intubation') {
   const callIds = Array.from({ length: callCount }, () => {
     const callId = app.calls.startCall();
     logText(app, eventLabel);
-    app.services.clock.shiftTime(60_000);
+    app.services.clock.shiftTime(MINUTE_MS);
     app.calls.endCall();
     return callId;
   });

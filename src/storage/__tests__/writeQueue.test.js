@@ -34,7 +34,7 @@ test('runs every write in order, without merging writes of one key', async () =>
   expect(storage.writtenKeys).toEqual(['call', 'sync', 'call']);
 });
 
-test('a later write does not overtake a failed one', async () => {
+test('a later write stays queued behind a failed one', async () => {
   const { storage, writeQueue, database } = await setUpStoppedQueue();
 
   database.writeValue('second', 2);

@@ -1,7 +1,8 @@
+import { flushPromises } from '../../../dev/testing/flushPromises';
 import { createCprDraft } from '../../domain/cpr/drafts';
 import { createMedicationDraft } from '../../domain/medications/drafts';
 import { summarizeCall } from '../../domain/review/summary';
-import { flushPromises, installFakeTimers, launchApp } from '../../storage/__tests__/launchApp';
+import { installFakeTimers, launchApp } from '../../storage/__tests__/launchApp';
 
 beforeEach(installFakeTimers);
 

@@ -3,8 +3,10 @@ import { createFakeClock } from '../../../dev/fakes/clock';
 import { createFakeIdGenerator } from '../../../dev/fakes/generateId';
 import { createFakeStorage } from '../../../dev/fakes/storage';
 import { seedConfig } from '../../../dev/sampleData/seedConfig';
+import { flushPromises } from '../../../dev/testing/flushPromises';
+import { getStoredRecords } from '../../../dev/testing/getStoredRecords';
 import { createCprDraft } from '../../domain/cpr/drafts';
-import { isCallKey } from '../../storage/keys';
+import { SECOND_MS, toIsoString } from '../../domain/time';
 import { createStores } from '../../store/createStores';
 import { createWatchEndpoint } from '../watch/createWatchEndpoint';
 
@@ -13,12 +15,11 @@ const TIMER_STEP_MS = 1000;
 
 /** Returns the timestamp `seconds` after START_TIME_MS. */
 export function getTimestamp(seconds) {
-  return new Date(START_TIME_MS + seconds * 1000).toISOString();
+  return toIsoString(START_TIME_MS + seconds * SECOND_MS);
 }
 
 /** Runs timers and promises for durationMs. Much faster than advanceTimersByTimeAsync. */
 export async function advanceTime(durationMs = 0) {
-  const flushPromises = () => new Promise(setImmediate);
   let remainingMs = durationMs;
   await flushPromises();
   do {
@@ -26,6 +27,12 @@ export async function advanceTime(durationMs = 0) {
     await flushPromises();
     remainingMs -= TIMER_STEP_MS;
   } while (remainingMs > 0);
+}
+
+/** Makes `link` reachable and waits for the messages that follow. */
+export function reconnectLink(link) {
+  link.setReachable(true);
+  return advanceTime();
 }
 
 /** Returns the real phone stores and the real watch endpoint, connected by the fake link. */
@@ -94,11 +101,7 @@ function createPhone(services) {
     getActiveCallId: () => getCalls().activeCallId,
     getNotices: () => getSync().notices,
 
-    /** Returns every stored CallRecord, in the order of creation. */
-    readRecords: () =>
-      [...phone.storage.values]
-        .filter(([key]) => isCallKey(key))
-        .map(([, json]) => JSON.parse(json)),
+    readRecords: () => getStoredRecords(phone.storage),
 
     /** Returns the labels of the stored events, in one array for each call. */
     readLabels: () => phone.readRecords().map(({ events }) => events.map(({ label }) => label)),

@@ -15,7 +15,7 @@ const MALFORMED_MESSAGES = [
   ['an unknown kind', { ...NEWER_CONFIG, kind: 'other' }],
   ['an oversized snapshot', { ...NEWER_CONFIG, padding: PADDING }],
   [
-    'a request with a version that cannot rise',
+    'a request with a version that cannot be incremented',
     {
       ...NEWER_CONFIG,
       payload: {
@@ -69,7 +69,7 @@ test.each([
   expect(watch.getDisplay().pendingCount).toBe(0);
 });
 
-test('a watch with a damaged stored state starts as a new installation', async () => {
+test('a watch with a corrupt stored state starts as a new installation', async () => {
   const { phone, watch } = await createDevicePair();
   await watch.logButton('Intubation');
   watch.storage.values.set(WATCH_STATE_KEY, '{"outbox":');

@@ -1,8 +1,8 @@
 import { getCallKey, SYNC_KEY } from '../../storage/keys';
-import { advanceTime, createDevicePair, getTimestamp } from './createDevicePair';
+import { advanceTime, createDevicePair, getTimestamp, reconnectLink } from './createDevicePair';
 
-/** The phone ends its call at 10 s while the watch is out of reach. Resolves at 20 s. */
-async function endCallApart({ beforeEnd } = {}) {
+/** The phone ends its call at 10 s while the watch is unreachable. Resolves at 20 s. */
+async function endCallWhileUnreachable({ beforeEnd } = {}) {
   const pair = await createDevicePair();
   const callId = pair.phone.getActiveCallId();
   pair.link.setReachable(false);
@@ -13,39 +13,51 @@ async function endCallApart({ beforeEnd } = {}) {
   return { ...pair, callId };
 }
 
-function reconnect(link) {
-  link.setReachable(true);
-  return advanceTime();
-}
-
 /** Delivers the watch's messages only, so it keeps showing the ended call. */
 function reconnectOneWay(link) {
   jest.spyOn(link.phone, 'send').mockResolvedValue();
-  return reconnect(link);
+  return reconnectLink(link);
 }
 
 const logIntubation = ({ watch }) => watch.logButton('Intubation');
 
-test('an event from before its call ended joins that call, with a notice', async () => {
-  const { phone, link, callId } = await endCallApart({ beforeEnd: logIntubation });
+test('an event from before its call ended is added to that call', async () => {
+  const { phone, link } = await endCallWhileUnreachable({ beforeEnd: logIntubation });
 
-  await reconnect(link);
+  await reconnectLink(link);
 
   expect(phone.readRecords()).toMatchObject([
     { call: { endedAt: getTimestamp(10) }, events: [{ label: 'Intubation', documented: false }] },
   ]);
+});
+
+test('an event added to an ended call creates a lateEvents notice', async () => {
+  const { phone, link, callId } = await endCallWhileUnreachable({ beforeEnd: logIntubation });
+
+  await reconnectLink(link);
+
   expect(phone.getNotices()).toMatchObject([{ type: 'lateEvents', callId }]);
 });
 
-test('events from after their call ended go to one recovered call that spans them', async () => {
-  const { phone, watch, link } = await endCallApart();
+test('events from after their call ended are added to one recovered call', async () => {
+  const { phone, watch, link } = await endCallWhileUnreachable();
   await watch.logButton('Intubation');
   await advanceTime(30_000);
   await watch.logButton('IO access');
 
-  await reconnect(link);
+  await reconnectLink(link);
 
   expect(phone.readLabels()).toEqual([[], ['Intubation', 'IO access']]);
+});
+
+test('a recovered call spans its events', async () => {
+  const { phone, watch, link } = await endCallWhileUnreachable();
+  await watch.logButton('Intubation');
+  await advanceTime(30_000);
+  await watch.logButton('IO access');
+
+  await reconnectLink(link);
+
   expect(phone.readRecords()[1].call).toMatchObject({
     label: 'Recovered from watch',
     status: 'ended',
@@ -54,12 +66,12 @@ test('events from after their call ended go to one recovered call that spans the
   });
 });
 
-test('an event for an ended call is not filed under the next call', async () => {
-  const { phone, watch, link } = await endCallApart();
+test('an event for an ended call is not added to the next call', async () => {
+  const { phone, watch, link } = await endCallWhileUnreachable();
   await phone.startCall();
   await watch.logButton('Intubation');
 
-  await reconnect(link);
+  await reconnectLink(link);
 
   expect(phone.readLabels()).toEqual([[], [], ['Intubation']]);
   expect(phone.getNotices()).toMatchObject([{ type: 'recoveredCall' }]);
@@ -67,13 +79,13 @@ test('an event for an ended call is not filed under the next call', async () => 
 
 test.each([
   ['deleted', (phone, callId) => phone.deleteCall(callId)],
-  ['damaged', (phone, callId) => phone.storage.values.set(getCallKey(callId), '{"events":[]}')],
+  ['corrupt', (phone, callId) => phone.storage.values.set(getCallKey(callId), '{"events":[]}')],
 ])('an event for a %s call is recovered', async (_, removeCall) => {
-  const { phone, link, callId } = await endCallApart({ beforeEnd: logIntubation });
+  const { phone, link, callId } = await endCallWhileUnreachable({ beforeEnd: logIntubation });
   await removeCall(phone, callId);
   await phone.launch();
 
-  await reconnect(link);
+  await reconnectLink(link);
 
   expect(phone.readRecords().at(-1)).toMatchObject({
     call: { label: 'Recovered from watch' },
@@ -81,11 +93,11 @@ test.each([
   });
 });
 
-test('an event waits on the watch while the phone cannot read its storage', async () => {
-  const { phone, link } = await endCallApart({ beforeEnd: logIntubation });
+test('an event stays in the outbox while the phone cannot read its storage', async () => {
+  const { phone, link } = await endCallWhileUnreachable({ beforeEnd: logIntubation });
   await phone.launch();
   phone.storage.setReadsFailing(true);
-  await reconnect(link);
+  await reconnectLink(link);
 
   phone.storage.setReadsFailing(false);
   await advanceTime(1000);
@@ -94,17 +106,17 @@ test('an event waits on the watch while the phone cannot read its storage', asyn
 });
 
 test('an undone event leaves neither a recovered call nor a notice', async () => {
-  const { phone, watch, link } = await endCallApart();
+  const { phone, watch, link } = await endCallWhileUnreachable();
   await watch.logButton('Intubation');
   await watch.undoLastTap();
 
-  await reconnect(link);
+  await reconnectLink(link);
 
   expect(phone.readLabels()).toEqual([[]]);
   expect(phone.getNotices()).toEqual([]);
 });
 
-test('an undo that cannot reach its call is reported and blocks nothing', async () => {
+test('an undo in an unreadable call is reported and blocks nothing', async () => {
   const { phone, watch, link } = await createDevicePair();
   const { value: operation } = await watch.logButton('Intubation');
   link.setReachable(false);
@@ -113,14 +125,14 @@ test('an undo that cannot reach its call is reported and blocks nothing', async 
   await phone.launch();
   phone.storage.unreadableKeys.add(getCallKey(operation.callId));
 
-  await reconnect(link);
+  await reconnectLink(link);
 
   expect(phone.getNotices()).toMatchObject([{ type: 'invalidEntry' }]);
   expect(watch.getDisplay().pendingCount).toBe(0);
 });
 
 test('later events follow a recovered call that was merged into the active call', async () => {
-  const { phone, watch, link } = await endCallApart();
+  const { phone, watch, link } = await endCallWhileUnreachable();
   const nextCallId = await phone.startCall();
   await reconnectOneWay(link);
   await watch.logButton('Intubation');
@@ -132,7 +144,7 @@ test('later events follow a recovered call that was merged into the active call'
 });
 
 test('an event after the end of a merge target goes to a new recovered call', async () => {
-  const { phone, watch, link, callId } = await endCallApart();
+  const { phone, watch, link, callId } = await endCallWhileUnreachable();
   await reconnectOneWay(link);
   await watch.logButton('Intubation');
   await phone.mergeCalls(phone.getNotices()[0].callId, callId);
@@ -144,8 +156,8 @@ test('an event after the end of a merge target goes to a new recovered call', as
 });
 
 test('a notice survives a restart', async () => {
-  const { phone, link } = await endCallApart({ beforeEnd: logIntubation });
-  await reconnect(link);
+  const { phone, link } = await endCallWhileUnreachable({ beforeEnd: logIntubation });
+  await reconnectLink(link);
 
   await phone.launch();
 
@@ -153,18 +165,18 @@ test('a notice survives a restart', async () => {
 });
 
 test('the sync state holds no text of a call', async () => {
-  const { phone, watch, link } = await endCallApart({ beforeEnd: logIntubation });
+  const { phone, watch, link } = await endCallWhileUnreachable({ beforeEnd: logIntubation });
   await watch.logButton('IO access');
 
-  await reconnect(link);
+  await reconnectLink(link);
 
   expect(phone.getNotices()).toHaveLength(2);
   expect(phone.storage.values.get(SYNC_KEY)).not.toMatch(/Intubation|IO access|Call 10/);
 });
 
 test('deleting a call removes it from the sync state', async () => {
-  const { phone, link, callId } = await endCallApart({ beforeEnd: logIntubation });
-  await reconnect(link);
+  const { phone, link, callId } = await endCallWhileUnreachable({ beforeEnd: logIntubation });
+  await reconnectLink(link);
 
   await phone.deleteCall(callId);
 

@@ -7,9 +7,9 @@ import { getCprStatus } from '../../domain/cpr/session';
 import fixtures from '../scenarios/support/fixtures.json';
 import { createWatchEndpoint } from '../watch/createWatchEndpoint';
 import { canUndoTap } from '../watch/taps';
+import { START_TIME_MS } from './createDevicePair';
 
 const SCENARIO_DIRECTORY = join(__dirname, '../scenarios');
-const START_TIME_MS = Date.parse('2027-01-01T10:00:00.000Z');
 
 export function loadScenarios() {
   return readdirSync(SCENARIO_DIRECTORY)

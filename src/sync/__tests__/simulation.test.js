@@ -6,10 +6,10 @@ import { assertInvariants } from './simulation/invariants';
 
 const SEED = Number(process.env.SIMULATION_SEED ?? 1);
 const RUN_COUNT = Number(process.env.SIMULATION_RUN_COUNT ?? 1000);
-const MIN_CASE_SHARE = 0.05;
+const MIN_CASE_RATIO = 0.05;
 const TIMEOUT_MS = RUN_COUNT * 600;
 
-async function endFaults({ phone, watch, link, model }) {
+async function clearFaults({ phone, watch, link, model }) {
   link.setFaults({});
   link.releaseHeldMessages((deliveries) => deliveries.reverse());
   if (!link.phone.isReachable()) link.setReachable(true);
@@ -40,7 +40,7 @@ test(
         await runStep(run, step);
         run.phone.getNotices().forEach(({ type }) => reachedCases.add(type));
       }
-      await endFaults(run);
+      await clearFaults(run);
 
       assertInvariants(run);
       expect(reachedCases).not.toContain('invalidEntry');
@@ -55,7 +55,7 @@ test(
 
     // Guards against a generator that no longer reaches the difficult cases.
     const rareCases = Object.entries(runCounts).filter(
-      ([, count]) => count < RUN_COUNT * MIN_CASE_SHARE,
+      ([, count]) => count < RUN_COUNT * MIN_CASE_RATIO,
     );
     expect(rareCases).toEqual([]);
   },

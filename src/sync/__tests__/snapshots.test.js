@@ -23,7 +23,7 @@ test.each([
   expect(watch.getButtonTitles()).toEqual(expectedTitles);
 });
 
-test('a one-tap dose leaves the watch when its drug is deleted', async () => {
+test('a one-tap dose is removed from the watch when its drug is deleted', async () => {
   const dosePreset = { amount: 50, unit: 'mcg', route: 'IV' };
   const { phone, watch } = await createDevicePair({
     drugs: [{ name: 'Fentanyl' }],
@@ -44,7 +44,7 @@ test('the watch follows the cycle length', async () => {
   expect(watch.getDisplay().settings.cycleSeconds).toBe(60);
 });
 
-test('each change is sent with a rising version, also while the watch is unreachable', async () => {
+test('each change is sent with an increasing version, also while the watch is unreachable', async () => {
   const { phone, link } = await createDevicePair();
   link.setReachable(false);
   await advanceTime();
@@ -92,7 +92,7 @@ test('the phone stops retrying a config that is never acknowledged', async () =>
   expect(jest.getTimerCount()).toBe(0);
 });
 
-test('versions still rise after the phone restarts with its clock set back', async () => {
+test('versions still increase after the phone restarts with its clock set back', async () => {
   const { phone, watch } = await createDevicePair();
   phone.clock.shiftTime(-86_400_000);
   await phone.launch();

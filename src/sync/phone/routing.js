@@ -12,7 +12,7 @@ function getCandidateId(callId, index) {
  * - candidates: `{ id, isRecovered }` with merges followed. Only the last is a recovered call that
  *   is unmerged, and it may not exist yet.
  * - openIds: every call that was opened.
- * - errors: the error of each call that is damaged or could not be read.
+ * - errors: the error of each call that is corrupt or could not be read.
  */
 export async function loadRoute(callId, openCall) {
   const route = { candidates: [], openIds: [], errors: [] };

@@ -29,7 +29,7 @@ export function createWatchState(installationId) {
   };
 }
 
-/** Returns the state stored as `json`, or null when it is absent or damaged. */
+/** Returns the state stored as `json`, or null when it is absent or corrupt. */
 export function parseWatchState(json) {
   try {
     return v.parse(watchStateSchema, JSON.parse(json));

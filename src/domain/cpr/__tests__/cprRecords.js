@@ -1,24 +1,31 @@
-import { createCall, createCallRecord } from '../../calls';
-import { createEvent, getTimeline } from '../../events';
+import { createFakeIdGenerator } from '../../../../dev/fakes/generateId';
+import {
+  createActiveRecord,
+  createTestEvent,
+  getTimeMs,
+  START_TIME_MS,
+} from '../../__tests__/recordFixtures';
+import { getTimeline } from '../../events';
+import { SECOND_MS } from '../../time';
 import { createCprDraft } from '../drafts';
 import { reconcileCpr } from '../reconcile';
 
 // All times in these helpers are seconds from the start of the call.
 
-const CALL_START_MS = Date.parse('2026-03-01T14:00:00.000Z');
-let idCount = 0;
+const generateId = createFakeIdGenerator();
 
-function generateId() {
-  idCount += 1;
-  return `event-${idCount}`;
+export const toSeconds = (timestamp) => (Date.parse(timestamp) - START_TIME_MS) / SECOND_MS;
+
+/** Parses "pause 50, resume 70.5" into [['pause', 50], ['resume', 70.5]]. */
+export function parseActions(text) {
+  return [...text.matchAll(/(\w+) ([\d.]+)/g)].map(([, action, seconds]) => [
+    action,
+    Number(seconds),
+  ]);
 }
 
-export const toTimeMs = (seconds) => CALL_START_MS + Math.round(seconds * 1000);
-export const toSeconds = (timestamp) => (Date.parse(timestamp) - CALL_START_MS) / 1000;
-
 export function appendDraft(record, draft, seconds) {
-  const times = { occurredAtMs: toTimeMs(seconds), loggedAtMs: toTimeMs(seconds) };
-  const event = createEvent(draft, { id: generateId(), callId: record.call.id, ...times });
+  const event = createTestEvent(generateId(), seconds, draft);
   return { ...record, events: [...record.events, event] };
 }
 
@@ -28,13 +35,12 @@ export function appendAction(record, [action, seconds, values]) {
 }
 
 export function reconcileAt(record, seconds) {
-  return reconcileCpr(record, { nowMs: toTimeMs(seconds), generateId });
+  return reconcileCpr(record, { nowMs: getTimeMs(seconds), generateId });
 }
 
 /** Returns an active call with `actions` (each [action, seconds, values?]), reconciled once. */
 export function createRecord(actions, nowSeconds = actions.at(-1)?.[1] ?? 0) {
-  const call = createCall({ id: 'call', startedAtMs: CALL_START_MS, utcOffsetMinutes: 0 });
-  return reconcileAt(actions.reduce(appendAction, createCallRecord(call)), nowSeconds);
+  return reconcileAt(actions.reduce(appendAction, createActiveRecord()), nowSeconds);
 }
 
 export function patchFirstEvent(record, action, patch) {

@@ -1,9 +1,10 @@
+import { getTimeMs } from '../../__tests__/recordFixtures';
 import { findDueCue } from '../cues';
-import { createRecord, toTimeMs } from './cprRecords';
+import { createRecord, parseActions } from './cprRecords';
 
 function findCueBetween(actions, previousSeconds, nowSeconds) {
   const { cprSession } = createRecord(actions, nowSeconds);
-  return findDueCue(cprSession, toTimeMs(previousSeconds), toTimeMs(nowSeconds));
+  return findDueCue(cprSession, getTimeMs(previousSeconds), getTimeMs(nowSeconds));
 }
 
 test.each([
@@ -24,28 +25,9 @@ test('the cycleEnd cue names the cycle that ended', () => {
 });
 
 test('a paused session has no cue', () => {
-  expect(
-    findCueBetween(
-      [
-        ['start', 0],
-        ['pause', 109],
-      ],
-      109,
-      110,
-    ),
-  ).toBeNull();
+  expect(findCueBetween(parseActions('start 0, pause 109'), 109, 110)).toBeNull();
 });
 
 test('resuming inside the last 10 s does not repeat the warning', () => {
-  expect(
-    findCueBetween(
-      [
-        ['start', 0],
-        ['pause', 110.2],
-        ['resume', 130],
-      ],
-      129,
-      130,
-    ),
-  ).toBeNull();
+  expect(findCueBetween(parseActions('start 0, pause 110.2, resume 130'), 129, 130)).toBeNull();
 });

@@ -1,19 +1,15 @@
+import { getTimeMs } from '../../__tests__/recordFixtures';
 import { endCall } from '../../calls';
 import { getArrestEpisodes, isArrestEvent, isDuringArrest } from '../episodes';
-import { appendAction, appendDraft, createRecord, toSeconds, toTimeMs } from './cprRecords';
+import { appendAction, appendDraft, createRecord, parseActions, toSeconds } from './cprRecords';
 
+const TWO_ARRESTS = parseActions('start 10, pulseCheck 60, rosc 70, resume 300, stop 500');
 const NOTE_DRAFT = { type: 'freeText', category: 'event', label: 'IO access' };
 
-const getEpisodes = (actions) => getArrestEpisodes(createRecord(actions), toTimeMs(1000));
+const getEpisodes = (actions) => getArrestEpisodes(createRecord(actions), getTimeMs(1000));
 
 test('a re-arrest after ROSC is a second episode', () => {
-  const episodes = getEpisodes([
-    ['start', 10],
-    ['pulseCheck', 60],
-    ['rosc', 70],
-    ['resume', 300],
-    ['stop', 500],
-  ]);
+  const episodes = getEpisodes(TWO_ARRESTS);
 
   expect(
     episodes.map((episode) => [toSeconds(episode.startedAt), toSeconds(episode.endedAt)]),
@@ -21,6 +17,11 @@ test('a re-arrest after ROSC is a second episode', () => {
     [10, 70],
     [300, 500],
   ]);
+});
+
+test('each episode has its own outcome and CPR time', () => {
+  const episodes = getEpisodes(TWO_ARRESTS);
+
   expect(episodes).toMatchObject([
     { outcome: 'rosc', cprTimeMs: 50_000 },
     { outcome: 'stopped', cprTimeMs: 200_000 },
@@ -28,9 +29,9 @@ test('a re-arrest after ROSC is a second episode', () => {
 });
 
 test('an episode that is running at call end is timed to endedAt', () => {
-  const record = endCall(createRecord([['start', 0]]), toTimeMs(90));
+  const record = endCall(createRecord([['start', 0]]), getTimeMs(90));
 
-  expect(getArrestEpisodes(record, toTimeMs(1000))).toMatchObject([
+  expect(getArrestEpisodes(record, getTimeMs(1000))).toMatchObject([
     { outcome: 'ongoing', endedAt: null, cprTimeMs: 90_000 },
   ]);
 });
@@ -51,12 +52,7 @@ test('a rhythm and a shock just before compressions belong to the episode', () =
 });
 
 test('a shock more than 2 min before compressions is outside the episode', () => {
-  expect(
-    getEpisodes([
-      ['shock', 0],
-      ['start', 121],
-    ])[0].shocks,
-  ).toEqual([]);
+  expect(getEpisodes(parseActions('shock 0, start 121'))[0].shocks).toEqual([]);
 });
 
 test('the organized rhythm after ROSC is not the first rhythm of a re-arrest', () => {
@@ -78,13 +74,9 @@ test.each([
 ])(
   'isDuringArrest at %i s is %s for CPR from 10 s, paused at 50 s, ROSC at 60 s',
   (seconds, expected) => {
-    const record = createRecord([
-      ['start', 10],
-      ['pause', 50],
-      ['rosc', 60],
-    ]);
+    const record = createRecord(parseActions('start 10, pause 50, rosc 60'));
 
-    expect(isDuringArrest(record, toTimeMs(seconds))).toBe(expected);
+    expect(isDuringArrest(record, getTimeMs(seconds))).toBe(expected);
   },
 );
 

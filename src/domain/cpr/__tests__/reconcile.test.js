@@ -1,3 +1,4 @@
+import { getTimeMs } from '../../__tests__/recordFixtures';
 import { endCall } from '../../calls';
 import { getCprStatus } from '../session';
 import {
@@ -5,9 +6,9 @@ import {
   createRecord,
   getCycleEndEvents,
   getCycleEndSeconds,
+  parseActions,
   patchFirstEvent,
   reconcileAt,
-  toTimeMs,
 } from './cprRecords';
 
 const HOUR_SECONDS = 3600;
@@ -36,13 +37,7 @@ test('a cycleEnd carries the number of the cycle that ended', () => {
 });
 
 test('a shock carries the number of the cycle in which it occurred', () => {
-  const { events } = createRecord(
-    [
-      ['start', 0],
-      ['shock', 130],
-    ],
-    500,
-  );
+  const { events } = createRecord(parseActions('start 0, shock 130'), 500);
 
   expect(events.find((event) => event.action === 'shock').cycleNumber).toBe(2);
 });
@@ -51,6 +46,11 @@ test('a ROSC at 200 s received at 500 s removes the cycleEnd events after it', (
   const record = reconcileAt(appendAction(createRunningRecord(500), ['rosc', 200]), 500);
 
   expect(getCycleEndSeconds(record)).toEqual([120]);
+});
+
+test('a ROSC at 200 s received at 500 s stops the session at 200 s', () => {
+  const record = reconcileAt(appendAction(createRunningRecord(500), ['rosc', 200]), 500);
+
   expect(record.cprSession).toMatchObject({
     state: 'rosc',
     accumulatedMs: 200_000,
@@ -72,10 +72,7 @@ test('a cycleEnd moved by an added pause keeps its note and loses its documented
   const record = patchFirstEvent(createRunningRecord(200), 'cycleEnd', patch);
 
   const reconciled = reconcileAt(
-    [
-      ['pause', 50],
-      ['resume', 60],
-    ].reduce(appendAction, record),
+    parseActions('pause 50, resume 60').reduce(appendAction, record),
     200,
   );
 
@@ -90,13 +87,7 @@ test('a deleted cycleEnd is not written again', () => {
 });
 
 test('deleting a pause restores the cycles that it interrupted', () => {
-  const record = createRecord(
-    [
-      ['start', 0],
-      ['pause', 50],
-    ],
-    250,
-  );
+  const record = createRecord(parseActions('start 0, pause 50'), 250);
 
   const reconciled = reconcileAt(patchFirstEvent(record, 'pause', { deleted: true }), 250);
 
@@ -104,7 +95,7 @@ test('deleting a pause restores the cycles that it interrupted', () => {
 });
 
 test('the timer of an ended call stops at endedAt', () => {
-  const record = endCall(createRunningRecord(0), toTimeMs(250));
+  const record = endCall(createRunningRecord(0), getTimeMs(250));
 
   expect(getCycleEndSeconds(reconcileAt(record, 1000))).toEqual([120, 240]);
 });
@@ -117,7 +108,7 @@ describe('with the device clock set forward a year', () => {
   test('the timer is still exact', () => {
     const { cprSession } = createRunningRecord(YEAR_SECONDS);
 
-    expect(getCprStatus(cprSession, toTimeMs(YEAR_SECONDS + 5))).toMatchObject({
+    expect(getCprStatus(cprSession, getTimeMs(YEAR_SECONDS + 5))).toMatchObject({
       totalMs: (YEAR_SECONDS + 5) * 1000,
       cycleNumber: YEAR_SECONDS / 120 + 1,
       remainingMs: 115_000,
@@ -151,7 +142,7 @@ describe('with the device clock set back an hour', () => {
   test('the running segment is clamped at 0', () => {
     const { cprSession } = reconcileAt(createRunningRecord(120), 130 - HOUR_SECONDS);
 
-    expect(getCprStatus(cprSession, toTimeMs(130 - HOUR_SECONDS))).toMatchObject({
+    expect(getCprStatus(cprSession, getTimeMs(130 - HOUR_SECONDS))).toMatchObject({
       totalMs: 120_000,
       remainingMs: 120_000,
       stateElapsedMs: 0,

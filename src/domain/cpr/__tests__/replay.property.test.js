@@ -1,5 +1,6 @@
 import * as fc from 'fast-check';
 
+import { getTimeMs } from '../../__tests__/recordFixtures';
 import { findDueCue } from '../cues';
 import { CPR_ACTIONS } from '../drafts';
 import { getArrestEpisodes } from '../episodes';
@@ -11,7 +12,6 @@ import {
   getCycleEndEvents,
   getCycleEndSeconds,
   reconcileAt,
-  toTimeMs,
 } from './cprRecords';
 
 const END_SECONDS = 600;
@@ -72,7 +72,7 @@ test('total time is never negative or more than the time elapsed', () => {
   assertProperty((actions, readTimes) => {
     for (const seconds of [...readTimes, END_SECONDS]) {
       const { cprSession } = createRecord(actions.filter((action) => action[1] <= seconds));
-      const { totalMs } = getCprStatus(cprSession, toTimeMs(seconds));
+      const { totalMs } = getCprStatus(cprSession, getTimeMs(seconds));
 
       expect(totalMs).toBeGreaterThanOrEqual(0);
       expect(totalMs).toBeLessThanOrEqual(seconds * 1000);
@@ -99,17 +99,17 @@ test('applying events one by one, as the watch does, gives the session of the ph
 
     const session = events.filter(isReplayInput).reduce(applyCprEvent, createIdleSession('call'));
 
-    expect(advanceSession(session, toTimeMs(END_SECONDS))).toEqual(cprSession);
+    expect(advanceSession(session, getTimeMs(END_SECONDS))).toEqual(cprSession);
   });
 });
 
 test('the CPR times of the episodes sum to the total', () => {
   assertProperty((actions) => {
     const record = simulateCall(actions, []);
-    const episodes = getArrestEpisodes(record, toTimeMs(END_SECONDS));
+    const episodes = getArrestEpisodes(record, getTimeMs(END_SECONDS));
 
     expect(episodes.reduce((sum, episode) => sum + episode.cprTimeMs, 0)).toBe(
-      getCprStatus(record.cprSession, toTimeMs(END_SECONDS)).totalMs,
+      getCprStatus(record.cprSession, getTimeMs(END_SECONDS)).totalMs,
     );
   });
 });
@@ -120,13 +120,13 @@ test('each threshold is cued exactly once under any tick jitter', () => {
 
   const property = fc.property(intervalsArbitrary, (intervalsMs) => {
     const cueTimesMs = [];
-    for (let index = 0, previousMs = toTimeMs(0); previousMs < toTimeMs(60); index += 1) {
+    for (let index = 0, previousMs = getTimeMs(0); previousMs < getTimeMs(60); index += 1) {
       const nowMs = previousMs + intervalsMs[index % intervalsMs.length];
       cueTimesMs.push(findDueCue(cprSession, previousMs, nowMs)?.timeMs);
       previousMs = nowMs;
     }
 
-    expect(cueTimesMs.filter(Boolean)).toEqual([20, 30, 50, 60].map(toTimeMs));
+    expect(cueTimesMs.filter(Boolean)).toEqual([20, 30, 50, 60].map(getTimeMs));
   });
   fc.assert(property, { seed: 4 });
 });

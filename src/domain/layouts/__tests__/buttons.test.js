@@ -2,9 +2,12 @@ import { TONE_COLORS } from '../../colors';
 import { getActiveLayout } from '../../config';
 import { addButtons, createButton, moveButton, removeButton, updateButton } from '../buttons';
 import { COMMON_BUTTON_GROUPS } from '../commonButtons';
-import { createLabels, createTestConfig, DOSE_PRESET } from './createTestConfig';
-
-const createButtonFields = (labels) => labels.map((label) => ({ id: label, label }));
+import {
+  createButtonFields,
+  createLabels,
+  createTestConfig,
+  DOSE_PRESET,
+} from './createTestConfig';
 
 function updateShortcut(changes) {
   const shortcut = { category: 'medication', drugId: 'fentanyl', dosePreset: DOSE_PRESET };

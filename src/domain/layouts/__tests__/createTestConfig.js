@@ -16,8 +16,11 @@ const DRUGS = [
 export function createTestConfig(labels = []) {
   const defaultConfig = { ...createDefaultConfig('main'), drugs: DRUGS };
   const config = addLayout(defaultConfig, { id: 'transfer', name: 'Transfer' }).value;
-  const buttonFields = labels.map((label) => ({ id: label, label }));
-  return addButtons(config, 'main', buttonFields).value;
+  return addButtons(config, 'main', createButtonFields(labels)).value;
+}
+
+export function createButtonFields(labels) {
+  return labels.map((label) => ({ id: label, label }));
 }
 
 export function createLabels(count) {

@@ -52,7 +52,7 @@ describe('updateDrug', () => {
   test.each([
     ['a rename', { name: 'Morphine' }, /^Morphine/],
     ['a unit change', { defaultUnit: 'mg' }, /^Fentanyl push$/],
-  ])('keeps a shortcut label in step with the name after %s', (_, changes, expectedLabel) => {
+  ])('keeps a shortcut label consistent with the name after %s', (_, changes, expectedLabel) => {
     const buttons = [{ drugId: FENTANYL.id, label: 'Fentanyl push' }];
 
     const result = updateDrug({ ...config, buttons }, FENTANYL.id, changes);

@@ -1,3 +1,4 @@
+import { getTimeMs } from '../../__tests__/recordFixtures';
 import {
   findInfusionAt,
   findInfusionOrderError,
@@ -12,7 +13,6 @@ import {
   createStart,
   createStop,
   createTitration,
-  getTimeMs,
   NOREPINEPHRINE,
   PROPOFOL,
 } from './fixtures';
@@ -27,7 +27,7 @@ function getRunningRates(events) {
 }
 
 function moveEvent(event, offsetMinutes) {
-  return { ...event, occurredAt: new Date(getTimeMs(offsetMinutes)).toISOString() };
+  return { ...event, occurredAt: new Date(getTimeMs(offsetMinutes * 60)).toISOString() };
 }
 
 describe('getRunningInfusions', () => {
@@ -106,7 +106,7 @@ test.each([
   const course = findInfusionAt(
     [start, titration, stop],
     NOREPINEPHRINE.id,
-    getTimeMs(offsetMinutes),
+    getTimeMs(offsetMinutes * 60),
   );
 
   expect(course?.lastRateEvent.rate).toBe(expectedRate);

@@ -35,12 +35,15 @@ test('adding the same source twice adds its events once', () => {
   expect(addMergedEvents(merged, source)).toEqual(merged);
 });
 
-test('the target spans both calls, and its default label follows the start', () => {
+test('the target spans both calls', () => {
   expect(addMergedEvents(target, source).call).toMatchObject({
-    label: 'Call 10:05',
     startedAt: getTimestamp(5),
     endedAt: getTimestamp(30),
   });
+});
+
+test('the default label of the target follows its new start', () => {
+  expect(addMergedEvents(target, source).call.label).toBe('Call 10:05');
 });
 
 test('a renamed target keeps its label', () => {
@@ -75,7 +78,7 @@ test.each([
     createRecord('target', { eventCount: LIMITS.eventsPerCall }),
     'mergeTooLarge',
   ],
-])('a merge %s is refused', (_, sourceRecord, targetRecord, expectedCode) => {
+])('a merge %s is rejected', (_, sourceRecord, targetRecord, expectedCode) => {
   expect(markMergeSource(sourceRecord, targetRecord).error.code).toBe(expectedCode);
 });
 
@@ -86,7 +89,7 @@ test('merge targets are the other readable calls, nearest in time first', () => 
     createRecord('earlier', { startMinute: 0, endMinute: 4 }),
     target,
   ];
-  const entries = [{ id: 'damaged', isUnreadable: true }, ...records.map(createIndexEntry)];
+  const entries = [{ id: 'corrupt', isUnreadable: true }, ...records.map(createIndexEntry)];
 
   const targets = listMergeTargets(entries, createIndexEntry(source));
 

@@ -1,9 +1,13 @@
+import { createFakeIdGenerator } from '../../../../dev/fakes/generateId';
 import { createCall, createCallRecord, endCall } from '../../calls';
 import { createCprDraft } from '../../cpr/drafts';
 import { reconcileCpr } from '../../cpr/reconcile';
 import { createEvent } from '../../events';
 import { createMedicationDraft } from '../../medications/drafts';
 import { SECOND_MS } from '../../time';
+
+// Distinct from the ids of the fake phone and watch, whose stores can receive these records.
+const FIXTURE_DEVICE_INDEX = 2;
 
 // An entry is an event draft plus `seconds`, its offset from the start of the call.
 
@@ -44,8 +48,7 @@ export function createRecord(entries, options = {}) {
 
   const record = { ...createCallRecord({ ...call, label }), events };
   const nowMs = startedAtMs + (durationSeconds ?? 0) * SECOND_MS;
-  let idCount = 0;
-  const generateId = () => `cycle-end-${(idCount += 1)}`;
+  const generateId = createFakeIdGenerator(FIXTURE_DEVICE_INDEX);
   return reconcileCpr(durationSeconds === null ? record : endCall(record, nowMs), {
     nowMs,
     generateId,

@@ -1,10 +1,11 @@
 import * as fc from 'fast-check';
 
+import { selectItem } from '../../../../dev/testing/selectItem';
 import { CPR_ACTIONS, createCprDraft } from '../../../domain/cpr/drafts';
 import { createButtonDraft } from '../../../domain/events';
 import { createMedicationDraft, MEDICATION_KINDS } from '../../../domain/medications/drafts';
 import { projectEvent, projectRecord } from './createModel';
-import { defineCommand, repeatArbitrary, selectItem, userText } from './defineCommand';
+import { defineCommand, repeatArbitrary, userText } from './defineCommand';
 
 const BUTTON = { id: 'button', label: 'Intubation', category: 'procedure', color: '#1565C0' };
 const DRUG = { id: 'drug', name: 'Norepinephrine' };

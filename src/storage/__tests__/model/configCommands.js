@@ -1,7 +1,8 @@
 import * as fc from 'fast-check';
 
+import { selectItem } from '../../../../dev/testing/selectItem';
 import { projectConfig } from './createModel';
-import { defineCommand, repeatArbitrary, selectItem, userText } from './defineCommand';
+import { defineCommand, repeatArbitrary, userText } from './defineCommand';
 
 // Each receives the config store's state, arbitrary text, and one of each kind of existing item.
 const CONFIG_ACTIONS = {

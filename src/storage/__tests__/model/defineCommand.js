@@ -12,11 +12,6 @@ export function defineCommand(name, argArbitraries, run) {
   }));
 }
 
-/** Returns the item that the arbitrary natural number `selector` selects, if there is any. */
-export function selectItem(items, selector) {
-  return items[selector % items.length];
-}
-
 /** Returns `arbitrary` `weight` times, since fc.commands draws uniformly from its list. */
 export function repeatArbitrary(weight, arbitrary) {
   return Array(weight).fill(arbitrary);

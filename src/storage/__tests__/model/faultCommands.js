@@ -1,10 +1,10 @@
 import * as fc from 'fast-check';
 
+import { flushPromises } from '../../../../dev/testing/flushPromises';
 import { createIndexEntry } from '../../../domain/calls';
-import { HOUR_MS, MINUTE_MS } from '../../../domain/time';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../../domain/time';
 import { getListedEntry } from '../../indexEntries';
 import { getCallIdFromKey, getIndexKey, isCallKey, METADATA_KEY } from '../../keys';
-import { flushPromises } from '../launchApp';
 import { projectConfig, projectRecord } from './createModel';
 import { defineCommand, repeatArbitrary } from './defineCommand';
 
@@ -17,7 +17,7 @@ const WRITE_FAULTS = {
 
 const writeFault = fc.constantFrom(...Object.keys(WRITE_FAULTS));
 const writeCount = fc.nat({ max: 12 });
-const clockShiftMs = fc.constantFrom(6000, 3 * MINUTE_MS, -HOUR_MS, 365 * 24 * HOUR_MS);
+const clockShiftMs = fc.constantFrom(6000, 3 * MINUTE_MS, -HOUR_MS, 365 * DAY_MS);
 
 /** Reads the app's whole state, and checks that its active call and History agree with it. */
 export async function readVerifiedState(app) {
@@ -84,13 +84,17 @@ const injectFault = defineCommand('injectFault', [writeFault], ({ app }, fault) 
   WRITE_FAULTS[fault](app.storage),
 );
 
-const kill = defineCommand('kill', [writeCount, writeFault], async (context, count, fault) => {
-  await killProcess(context.app, count);
-  await restartAndVerify(context, WRITE_FAULTS[fault]);
-});
+const killAndRestart = defineCommand(
+  'killAndRestart',
+  [writeCount, writeFault],
+  async (context, count, fault) => {
+    await killProcess(context.app, count);
+    await restartAndVerify(context, WRITE_FAULTS[fault]);
+  },
+);
 
 export const FAULT_COMMANDS = [
-  ...repeatArbitrary(3, kill),
+  ...repeatArbitrary(3, killAndRestart),
   ...repeatArbitrary(3, injectFault),
   ...repeatArbitrary(3, defineCommand('runWrites', [], runWrites)),
   defineCommand('recoverWrites', [], recoverWrites),
@@ -108,7 +112,7 @@ export const FAULT_COMMANDS = [
   }),
 
   defineCommand(
-    'restartWithDamagedKey',
+    'restartWithCorruptKey',
     [fc.constantFrom(METADATA_KEY, getIndexKey(0)), writeFault],
     async (context, key, fault) => {
       await recoverWrites(context);

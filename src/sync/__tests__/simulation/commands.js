@@ -1,5 +1,6 @@
 import * as fc from 'fast-check';
 
+import { selectItem } from '../../../../dev/testing/selectItem';
 import { getActiveLayout } from '../../../domain/config';
 import { getPrimaryAction } from '../../../domain/cpr/actions';
 import { advanceTime } from '../createDevicePair';
@@ -17,9 +18,7 @@ const LINK_FAULTS = [
 ];
 const CLOCK_SHIFTS_MS = [-3_600_000, -5000, 5000, 600_000];
 
-const selectItem = (items, seed) => items[seed % items.length];
-
-/** The model records what the users did; it knows nothing of the protocol. */
+/** The model records user actions and is independent of the protocol. */
 export function createModel() {
   return { taps: [], merges: [], isPhoneStorageFaulty: false, labelCount: 0 };
 }
@@ -30,19 +29,22 @@ function recordWatchTap({ model }, { value: operation }, details) {
   model.taps.push({ eventId, occurredAt, source: 'watch', ...details });
 }
 
-async function tapWatchButton(run, seed) {
+async function tapWatchButton(run, selector) {
   const { buttons, call } = run.watch.getDisplay();
   if (!call || buttons.length === 0) return run.watch.startCall();
-  const { label } = selectItem(buttons, seed);
+  const { label } = selectItem(buttons, selector);
   const occurredAt = new Date(run.watch.clock.getNowMs()).toISOString();
   recordWatchTap(run, await run.watch.logButton(label), { callId: call.id, occurredAt });
 }
 
-async function tapWatchCpr(run, seed) {
+async function tapWatchCpr(run, selector) {
   const { call, cprSession } = run.watch.getDisplay();
   if (!call) return run.watch.startCall();
   const primaryAction = getPrimaryAction(cprSession.state);
-  const action = selectItem([primaryAction, primaryAction, 'pulseCheck', 'shock', 'rosc'], seed);
+  const action = selectItem(
+    [primaryAction, primaryAction, 'pulseCheck', 'shock', 'rosc'],
+    selector,
+  );
   recordWatchTap(run, await run.watch.logCpr(action), { callId: call.id });
 }
 
@@ -51,8 +53,8 @@ async function undoWatchTap({ watch, model }) {
   if (!error) model.taps.findLast((tap) => tap.source === 'watch').isUndone = true;
 }
 
-async function tapPhone({ phone, model }, seed) {
-  const action = selectItem([null, null, 'start', 'pause'], seed);
+async function tapPhone({ phone, model }, selector) {
+  const action = selectItem([null, null, 'start', 'pause'], selector);
   const { value: event } = await (action ? phone.logCpr(action) : phone.logText('Lift off'));
   if (!event) return;
   const { id: eventId, callId, occurredAt } = event;
@@ -65,17 +67,17 @@ function togglePhoneCall({ phone }) {
   return phone.getActiveCallId() ? phone.endCall() : phone.startCall();
 }
 
-async function startCallsApart({ phone, watch, link }, seed) {
+async function startParallelCalls({ phone, watch, link }, selector) {
   await phone.endCall();
   link.setReachable(false);
-  for (const device of seed % 2 === 0 ? [phone, watch] : [watch, phone]) {
+  for (const device of selector % 2 === 0 ? [phone, watch] : [watch, phone]) {
     await device.startCall();
     await advanceTime(1000);
   }
 }
 
-async function deleteCall({ phone, model }, seed) {
-  const entry = selectItem(phone.stores.history.getState().entries, seed);
+async function deleteCall({ phone, model }, selector) {
+  const entry = selectItem(phone.stores.history.getState().entries, selector);
   if (!entry) return;
   const { value: record } = await phone.stores.history.getState().readRecord(entry.id);
   for (const tap of model.taps) {
@@ -84,11 +86,11 @@ async function deleteCall({ phone, model }, seed) {
   await phone.deleteCall(entry.id);
 }
 
-async function answerNotice({ phone, model }, seed) {
+async function resolveNotice({ phone, model }, selector) {
   const [notice] = phone.getNotices();
   if (!notice) return;
-  if (notice.type === 'lateEvents' || seed % 5 === 0) return phone.dismissNotice(notice);
-  if (notice.type === 'parallelCall' && seed % 2 === 0) {
+  if (notice.type === 'lateEvents' || selector % 5 === 0) return phone.dismissNotice(notice);
+  if (notice.type === 'parallelCall' && selector % 2 === 0) {
     await phone.endCall();
     return phone.activateWatchCall();
   }
@@ -97,13 +99,13 @@ async function answerNotice({ phone, model }, seed) {
   const otherIds = [phone.getActiveCallId(), ...endedIds].filter(
     (id) => id && id !== notice.callId,
   );
-  const targetId = notice.phoneCallId ?? selectItem(otherIds, seed);
+  const targetId = notice.phoneCallId ?? selectItem(otherIds, selector);
   if (!targetId) return;
   model.merges.push({ sourceId: notice.callId, targetId });
   await phone.mergeCalls(notice.callId, targetId);
 }
 
-function editLayout({ phone, model }, seed) {
+function editLayout({ phone, model }, selector) {
   model.labelCount += 1;
   const label = `Button ${model.labelCount}`;
   return phone.changeConfig((config) => {
@@ -115,7 +117,7 @@ function editLayout({ phone, model }, seed) {
       () => config.moveButton(id, 0),
       () => config.removeButton(id),
     ];
-    selectItem(edits, seed)();
+    selectItem(edits, selector)();
   });
 }
 
@@ -123,15 +125,15 @@ function toggleReachability({ link }) {
   link.setReachable(!link.phone.isReachable());
 }
 
-function changeLinkFaults({ link }, seed) {
-  link.setFaults(selectItem(LINK_FAULTS, seed));
-  if (seed % 3 > 0) link.releaseHeldMessages((deliveries) => deliveries.reverse());
+function changeLinkFaults({ link }, selector) {
+  link.setFaults(selectItem(LINK_FAULTS, selector));
+  if (selector % 3 > 0) link.releaseHeldMessages((deliveries) => deliveries.reverse());
 }
 
-function failPhoneWrites({ phone, model }, seed) {
+function failPhoneWrites({ phone, model }, selector) {
   model.isPhoneStorageFaulty = true;
-  if (seed % 3 === 0) phone.storage.setWritesFailing(true);
-  else phone.storage.killAfterWrites(seed % 7);
+  if (selector % 3 === 0) phone.storage.setWritesFailing(true);
+  else phone.storage.killAfterWrites(selector % 7);
 }
 
 function restartPhone({ phone, model }) {
@@ -139,20 +141,22 @@ function restartPhone({ phone, model }) {
   return phone.launch();
 }
 
-function restartWatch({ watch }, seed) {
+function restartWatch({ watch }, selector) {
   const canReinstall = watch.getDisplay().pendingCount === 0;
-  return canReinstall && seed % 3 === 0 ? watch.reinstall() : watch.launch();
+  return canReinstall && selector % 3 === 0 ? watch.reinstall() : watch.launch();
 }
 
-function shiftClock({ phone, watch }, seed) {
-  const { clock } = seed % 3 === 0 ? watch : phone;
-  clock.shiftTime(selectItem(CLOCK_SHIFTS_MS, seed));
+function shiftClock({ phone, watch }, selector) {
+  const { clock } = selector % 3 === 0 ? watch : phone;
+  clock.shiftTime(selectItem(CLOCK_SHIFTS_MS, selector));
 }
 
-const reconnect = ({ link }) => link.setReachable(true);
+const reconnectLink = ({ link }) => link.setReachable(true);
 const retryPhoneSave = ({ phone }) => phone.retrySave();
-const toggleWatchWrites = ({ watch }, seed) => watch.storage.setWritesFailing(seed % 3 === 0);
-const passTime = (run, seed) => advanceTime(selectItem([300, 1000, 4000, 20_000, 130_000], seed));
+const toggleWatchWrites = ({ watch }, selector) =>
+  watch.storage.setWritesFailing(selector % 3 === 0);
+const advanceClock = (run, selector) =>
+  advanceTime(selectItem([300, 1000, 4000, 20_000, 130_000], selector));
 
 const WEIGHTED_COMMANDS = [
   [8, tapWatchButton],
@@ -160,12 +164,12 @@ const WEIGHTED_COMMANDS = [
   [3, undoWatchTap],
   [2, tapPhone],
   [3, togglePhoneCall],
-  [2, startCallsApart],
+  [2, startParallelCalls],
   [1, deleteCall],
-  [4, answerNotice],
+  [4, resolveNotice],
   [2, editLayout],
   [2, toggleReachability],
-  [3, reconnect],
+  [3, reconnectLink],
   [3, changeLinkFaults],
   [1, failPhoneWrites],
   [1, retryPhoneSave],
@@ -173,7 +177,7 @@ const WEIGHTED_COMMANDS = [
   [2, restartPhone],
   [2, restartWatch],
   [1, shiftClock],
-  [5, passTime],
+  [5, advanceClock],
 ];
 
 const stepArbitrary = fc.record({
@@ -183,13 +187,13 @@ const stepArbitrary = fc.record({
       arbitrary: fc.constant(command.name),
     })),
   ),
-  seed: fc.nat(1000),
+  selector: fc.nat(1000),
 });
 
 export const stepsArbitrary = fc.array(stepArbitrary, { maxLength: 80, size: 'max' });
 
-export async function runStep(run, { command, seed }) {
+export async function runStep(run, { command, selector }) {
   const [, runCommand] = WEIGHTED_COMMANDS.find(([, { name }]) => name === command);
-  await runCommand(run, seed);
+  await runCommand(run, selector);
   await advanceTime(100);
 }
