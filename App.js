@@ -15,6 +15,7 @@ import AppErrorBoundary from './src/screens/recovery/AppErrorBoundary';
 import LaunchGate from './src/screens/recovery/LaunchGate';
 import SaveErrorOverlay from './src/screens/recovery/SaveErrorOverlay';
 import { createStores } from './src/store/createStores';
+import { selectHasActiveCall } from './src/store/selectors';
 
 /** The phone app. `services` holds every device capability; see src/services/index.js. */
 export default function App({ services }) {
@@ -54,7 +55,7 @@ function AppProviders({ services, stores, children }) {
 
 /** Subscriptions that follow the call, whichever screen is visible. */
 function AppEffects() {
-  const hasActiveCall = useCallStore((state) => state.activeCallId !== null);
+  const hasActiveCall = useCallStore(selectHasActiveCall);
 
   useCprEffects();
   useEntryHaptics();

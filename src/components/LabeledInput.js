@@ -1,11 +1,11 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { countCharacters, normalizeText } from '../domain/text';
 import AppText from './AppText';
 import ErrorText from './ErrorText';
 import InputFrame from './InputFrame';
+import LabeledGroup from './LabeledGroup';
 import ReminderHint from './ReminderHint';
-import SectionLabel from './SectionLabel';
 
 /**
  * A text input with its label, error and optional identifying-data reminder. `maxLength` only
@@ -21,11 +21,10 @@ export default function LabeledInput({
   ...frameProps
 }) {
   return (
-    <View style={styles.field}>
-      <SectionLabel
-        label={label}
-        trailing={maxLength && <CharacterCounter text={value} maxLength={maxLength} />}
-      />
+    <LabeledGroup
+      label={label}
+      trailing={maxLength && <CharacterCounter text={value} maxLength={maxLength} />}
+    >
       <InputFrame
         aria-label={label}
         value={value}
@@ -38,7 +37,7 @@ export default function LabeledInput({
       />
       <ErrorText text={error} />
       {hasReminder && <ReminderHint />}
-    </View>
+    </LabeledGroup>
   );
 }
 
@@ -53,6 +52,5 @@ function CharacterCounter({ text, maxLength }) {
 }
 
 const styles = StyleSheet.create({
-  field: { gap: 6 },
   multiline: { minHeight: 64, maxHeight: 120, textAlignVertical: 'top' },
 });

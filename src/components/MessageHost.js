@@ -1,10 +1,10 @@
-import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SPACING } from '../constants';
 import useFrame from '../hooks/useFrame';
 import { useOverlayStore } from '../hooks/useStores';
+import useTimeout from '../hooks/useTimeout';
 import Snackbar from './Snackbar';
 
 const MESSAGE_TIMEOUT_MS = 5000;
@@ -19,11 +19,7 @@ export default function MessageHost() {
   const insets = useSafeAreaInsets();
   const { contentWidth } = useFrame();
 
-  useEffect(() => {
-    if (!message) return undefined;
-    const timeoutId = setTimeout(clearMessage, MESSAGE_TIMEOUT_MS);
-    return () => clearTimeout(timeoutId);
-  }, [message, clearMessage]);
+  useTimeout(message, MESSAGE_TIMEOUT_MS, clearMessage);
 
   if (!message) return null;
 

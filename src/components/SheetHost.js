@@ -1,7 +1,7 @@
-import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useOverlayStore } from '../hooks/useStores';
+import useTimeout from '../hooks/useTimeout';
 import { SHEET_ANIMATION_MS, SheetContext } from './sheetContext';
 
 /**
@@ -13,11 +13,7 @@ export default function SheetHost() {
   const removeSheet = useOverlayStore((state) => state.removeSheet);
   const isClosing = Boolean(sheet?.isClosing);
 
-  useEffect(() => {
-    if (!isClosing) return undefined;
-    const timeoutId = setTimeout(removeSheet, SHEET_ANIMATION_MS);
-    return () => clearTimeout(timeoutId);
-  }, [isClosing, removeSheet]);
+  useTimeout(isClosing, SHEET_ANIMATION_MS, removeSheet);
 
   if (!sheet) return null;
 

@@ -1,7 +1,8 @@
-import { startTransition, useEffect, useState } from 'react';
+import { startTransition, useState } from 'react';
 
 import { TARGET_SIZE } from '../constants';
 import useFrame from './useFrame';
+import useTimeout from './useTimeout';
 
 const MIN_ROW_HEIGHT = TARGET_SIZE.gloved;
 
@@ -16,11 +17,7 @@ export default function useDeferredItems(items, columnCount = 1) {
   const initialCount = Math.ceil(useFrame().height / MIN_ROW_HEIGHT) * columnCount;
   const [isComplete, setIsComplete] = useState(items.length <= initialCount);
 
-  useEffect(() => {
-    if (isComplete) return undefined;
-    const timeoutId = setTimeout(() => startTransition(() => setIsComplete(true)), DEFERRAL_MS);
-    return () => clearTimeout(timeoutId);
-  }, [isComplete]);
+  useTimeout(!isComplete, DEFERRAL_MS, () => startTransition(() => setIsComplete(true)));
 
   return isComplete ? items : items.slice(0, initialCount);
 }

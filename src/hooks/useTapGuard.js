@@ -1,21 +1,34 @@
-import { useCallback, useRef } from 'react';
-
+import { useRef } from 'react';
 import { DOUBLE_TAP_INTERVAL_MS } from '../domain/limits';
 import useServices from './useServices';
 
 /**
- * Returns `acceptTap()`, which is false within DOUBLE_TAP_INTERVAL_MS of the last accepted tap.
- * For controls whose meaning changes when tapped.
+ * Detects the second touch of a double tap, for a control whose meaning changes when tapped or
+ * whose tap moves another control under the finger.
  */
 export default function useTapGuard() {
   const { clock } = useServices();
-  const lastAcceptedMs = useRef(-Infinity);
+  const lastTapMsRef = useRef(-Infinity);
 
-  return useCallback(() => {
-    const nowMs = clock.getNowMs();
-    // The absolute value keeps the control usable after the device clock has moved back.
-    if (Math.abs(nowMs - lastAcceptedMs.current) < DOUBLE_TAP_INTERVAL_MS) return false;
-    lastAcceptedMs.current = nowMs;
+  function recordTap() {
+    lastTapMsRef.current = clock.getNowMs();
+  }
+
+  function clearTap() {
+    lastTapMsRef.current = -Infinity;
+  }
+
+  // The absolute value keeps the control usable after the device clock has moved back.
+  function isDoubleTap() {
+    return Math.abs(clock.getNowMs() - lastTapMsRef.current) < DOUBLE_TAP_INTERVAL_MS;
+  }
+
+  /** Returns false for a double tap. Otherwise records the tap and returns true. */
+  function acceptTap() {
+    if (isDoubleTap()) return false;
+    recordTap();
     return true;
-  }, [clock]);
+  }
+
+  return { acceptTap, recordTap, clearTap, isDoubleTap };
 }

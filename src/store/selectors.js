@@ -14,3 +14,7 @@ const NO_EVENTS = [];
 export function selectActiveEvents(state) {
   return selectActiveRecord(state)?.events ?? NO_EVENTS;
 }
+
+export function selectHasActiveCall(state) {
+  return state.activeCallId !== null;
+}

@@ -13,7 +13,7 @@ export default function CprControls() {
   const [upperInset, lowerInset] = useScreenMetrics().cprRowInsets;
   const session = useEndpointStore((state) => state.display.cprSession);
   const logCpr = useTapStore((state) => state.logCpr);
-  const acceptTap = useTapGuard();
+  const { acceptTap } = useTapGuard();
   const primaryAction = getPrimaryAction(session.state);
 
   // The key cancels a touch that began before the phone changed the meaning of the control.

@@ -1,6 +1,6 @@
 import { getCprStatus } from '../../src/domain/cpr/session';
 import useNowMs from '../../src/hooks/useNowMs';
-import { getTimerDisplay } from '../../src/screens/cpr/timerDisplay';
+import { getTimerDisplay } from '../../src/i18n/timerDisplay';
 import { useEndpointStore } from './useWatchStores';
 
 /** Returns the CPR status and its display at the latest tick. The caller re-renders every second. */

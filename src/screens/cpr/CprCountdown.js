@@ -2,8 +2,8 @@ import { AppText } from '../../components';
 import { isArrestOngoing } from '../../domain/cpr/session';
 import useCprSession from '../../hooks/useCprSession';
 import { MESSAGES } from '../../i18n';
+import { getTimerDisplay } from '../../i18n/timerDisplay';
 import useCprStatus from './hooks/useCprStatus';
-import { getTimerDisplay } from './timerDisplay';
 
 /**
  * "CPR 1:24" or "CPR paused +0:04", for the call banners. Renders nothing in the other states.

@@ -5,16 +5,16 @@ import {
   Button,
   ErrorText,
   EventDetailsFields,
+  LabeledGroup,
   LabeledInput,
   Notice,
   OptionGroup,
-  SectionLabel,
   Sheet,
 } from '../../components';
 import { CPR_ACTIONS, createCprDraft } from '../../domain/cpr/drafts';
 import { parseJoules } from '../../domain/cpr/joules';
 import { accept, reject } from '../../domain/result';
-import { formatClockTime } from '../../domain/time';
+import { formatClockTime, SECOND_MS } from '../../domain/time';
 import useEventForm from '../../hooks/useEventForm';
 import { useStores } from '../../hooks/useStores';
 import { formatError, MESSAGES } from '../../i18n';
@@ -50,7 +50,9 @@ export default function CprEventSheet({
   // The call's own cycle length comes first, so that today's setting does not alter an old call.
   function getCycleSeconds() {
     const { cycleNumber, nextCycleDurationMs } = calls.getState().records[target.callId].cprSession;
-    return cycleNumber > 0 ? nextCycleDurationMs / 1000 : config.getState().settings.cycleSeconds;
+    return cycleNumber > 0
+      ? nextCycleDurationMs / SECOND_MS
+      : config.getState().settings.cycleSeconds;
   }
 
   function saveEvent() {
@@ -124,11 +126,10 @@ function parseValues({ action, joulesText, rhythm }) {
 
 function ChoiceField({ label, error, ...groupProps }) {
   return (
-    <View style={styles.field}>
-      <SectionLabel label={label} />
+    <LabeledGroup label={label}>
       <OptionGroup label={label} {...groupProps} />
       <ErrorText text={error} />
-    </View>
+    </LabeledGroup>
   );
 }
 

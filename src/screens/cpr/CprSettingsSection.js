@@ -1,9 +1,10 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { Button, CardList, ListRow, Notice, SectionLabel, SwitchField } from '../../components';
+import { Button, CardList, LabeledGroup, ListRow, Notice, SwitchField } from '../../components';
 import { SPACING } from '../../constants';
 import { isArrestOngoing } from '../../domain/cpr/session';
 import { LIMITS } from '../../domain/limits';
+import { SECOND_MS } from '../../domain/time';
 import useCprCuePlayer from '../../hooks/useCprCuePlayer';
 import useCprSession from '../../hooks/useCprSession';
 import { useConfigStore, usePermissionStore } from '../../hooks/useStores';
@@ -21,11 +22,10 @@ export default function CprSettingsSection() {
   const isCycleLengthPending =
     session !== null &&
     isArrestOngoing(session) &&
-    session.nextCycleDurationMs !== cycleSeconds * 1000;
+    session.nextCycleDurationMs !== cycleSeconds * SECOND_MS;
 
   return (
-    <View style={styles.section}>
-      <SectionLabel label={TEXT.title} />
+    <LabeledGroup label={TEXT.title} gap={SPACING.small}>
       <CardList>
         <StepperRow
           label={TEXT.cycleLength}
@@ -66,7 +66,7 @@ export default function CprSettingsSection() {
           />
         )}
       </CardList>
-    </View>
+    </LabeledGroup>
   );
 }
 
@@ -87,7 +87,6 @@ function CueTestRow({ soundOn }) {
 }
 
 const styles = StyleSheet.create({
-  section: { gap: SPACING.small },
   cueRow: { gap: 6, paddingVertical: SPACING.small },
   notice: { margin: SPACING.page },
 });

@@ -3,8 +3,8 @@ import { isArrestOngoing } from '../../domain/cpr/session';
 import useCprSession from '../../hooks/useCprSession';
 import { MESSAGES } from '../../i18n';
 import { joinDetails } from '../../i18n/grammar';
+import { getTimerDisplay, isCycleEnding } from '../../i18n/timerDisplay';
 import useCprStatus from './hooks/useCprStatus';
-import { getTimerDisplay, isCycleEnding } from './timerDisplay';
 
 /** The countdown on the Events and Meds tabs. Renders nothing unless CPR is running or paused. */
 export default function CprStrip({ onPress }) {

@@ -1,16 +1,16 @@
 import { StyleSheet, View } from 'react-native';
 
-import { AppText, Button, Logo, ScreenContainer } from '../../components';
+import { AppText, Button, DisclaimerStatements, Logo, ScreenContainer } from '../../components';
 import { SPACING } from '../../constants';
 import { toIsoString } from '../../domain/time';
 import useFrame from '../../hooks/useFrame';
 import { useCallStore, useConfigStore, usePermissionStore } from '../../hooks/useStores';
 import { MESSAGES } from '../../i18n';
-import DisclaimerStatements from './components/DisclaimerStatements';
+import { selectHasActiveCall } from '../../store/selectors';
 
 export default function DisclaimerScreen() {
   const { isCompact } = useFrame();
-  const hasActiveCall = useCallStore((state) => state.activeCallId !== null);
+  const hasActiveCall = useCallStore(selectHasActiveCall);
   const updateSettings = useConfigStore((state) => state.updateSettings);
   const promptPermission = usePermissionStore((state) => state.promptNotificationPermission);
 

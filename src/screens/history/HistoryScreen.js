@@ -2,11 +2,11 @@ import { useDeferredValue, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { EmptyState, Notice, ScreenContainer, ScreenHeader, SearchInput } from '../../components';
+import { countUndocumentedCalls } from '../../domain/callStatus';
+import useAllEntries from '../../hooks/useAllEntries';
 import { formatError, MESSAGES } from '../../i18n';
 import { searchEntries } from './callSections';
-import { countUndocumentedCalls } from './callStatus';
 import CallSectionList from './components/CallSectionList';
-import useAllEntries from './hooks/useAllEntries';
 
 export default function HistoryScreen() {
   const { history } = MESSAGES;

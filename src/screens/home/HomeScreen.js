@@ -3,18 +3,19 @@ import { StyleSheet } from 'react-native';
 
 import { AppText, HeaderRow, IconButton, Logo, ScreenContainer } from '../../components';
 import { SCREEN_NAMES } from '../../constants';
+import useStartCall from '../../hooks/useStartCall';
 import { useCallStore } from '../../hooks/useStores';
 import { MESSAGES } from '../../i18n';
+import { selectHasActiveCall } from '../../store/selectors';
 import WatchNotices from '../watch/WatchNotices';
 import ActiveCallCard from './components/ActiveCallCard';
 import CardiacArrestButton from './components/CardiacArrestButton';
 import RecentCalls from './components/RecentCalls';
 import SetupList from './components/SetupList';
 import StartCallButton from './components/StartCallButton';
-import useStartCall from './hooks/useStartCall';
 
 export default function HomeScreen() {
-  const hasActiveCall = useCallStore((state) => state.activeCallId !== null);
+  const hasActiveCall = useCallStore(selectHasActiveCall);
   const { startCall, startCardiacArrest } = useStartCall();
 
   return (

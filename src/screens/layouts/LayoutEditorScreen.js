@@ -14,6 +14,7 @@ import {
 import { SPACING } from '../../constants';
 import { findButtonLimitError } from '../../domain/layouts/buttons';
 import { findLayout } from '../../domain/layouts/layouts';
+import useLayoutButtons from '../../hooks/useLayoutButtons';
 import useOverlays from '../../hooks/useOverlays';
 import { useConfigStore } from '../../hooks/useStores';
 import { formatError, MESSAGES } from '../../i18n';
@@ -21,7 +22,6 @@ import ButtonEditorSheet from './components/ButtonEditorSheet';
 import ColumnsField from './components/ColumnsField';
 import CommonButtonsSheet from './components/CommonButtonsSheet';
 import SortableButtonGrid from './components/SortableButtonGrid';
-import useLayoutButtons from './hooks/useLayoutButtons';
 import useLayoutCommands from './hooks/useLayoutCommands';
 import useScrollToAddedButtons from './hooks/useScrollToAddedButtons';
 

@@ -1,11 +1,11 @@
 import { Button, EventDetailsFields, Sheet } from '../../components';
 import { getFieldName } from '../../domain/medications/entry';
 import { MESSAGES } from '../../i18n';
-import DrugPicker from './components/DrugPicker';
 import EntryFooter from './components/EntryFooter';
 import EntryHeader from './components/EntryHeader';
 import EntryPane from './components/EntryPane';
 import QuantityChoiceList from './components/QuantityChoiceList';
+import DrugPicker from './DrugPicker';
 import useMedicationSheet from './hooks/useMedicationSheet';
 
 /**

@@ -1,6 +1,6 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
-import { Button, CardList, EmptyState, SectionLabel } from '../../components';
+import { Button, CardList, EmptyState, LabeledGroup } from '../../components';
 import { CATEGORY_ICONS, SPACING } from '../../constants';
 import { resolveDrug } from '../../domain/medications/drugs';
 import { getRunningInfusions, getStoppedInfusions } from '../../domain/medications/infusions';
@@ -41,7 +41,7 @@ export default function MedsTab() {
           />
         )}
         {runningCourses.length > 0 && (
-          <Section label={messages.runningInfusions}>
+          <LabeledGroup label={messages.runningInfusions} gap={SPACING.small}>
             {runningCourses.map((course) => (
               <InfusionCard
                 key={course.drugId}
@@ -51,10 +51,10 @@ export default function MedsTab() {
                 onStop={stopInfusion}
               />
             ))}
-          </Section>
+          </LabeledGroup>
         )}
         {totals.length > 0 && (
-          <Section label={messages.givenThisCall}>
+          <LabeledGroup label={messages.givenThisCall} gap={SPACING.small}>
             <CardList>
               {totals.map((total) => (
                 <DoseTotalRow
@@ -68,10 +68,10 @@ export default function MedsTab() {
                 />
               ))}
             </CardList>
-          </Section>
+          </LabeledGroup>
         )}
         {stoppedCourses.length > 0 && (
-          <Section label={messages.stoppedInfusions}>
+          <LabeledGroup label={messages.stoppedInfusions} gap={SPACING.small}>
             <CardList>
               {stoppedCourses.map((course) => (
                 <StoppedInfusionRow
@@ -82,7 +82,7 @@ export default function MedsTab() {
                 />
               ))}
             </CardList>
-          </Section>
+          </LabeledGroup>
         )}
       </ScrollView>
       <Button icon="add" label={messages.logMedication} onPress={openEntry} />
@@ -90,17 +90,7 @@ export default function MedsTab() {
   );
 }
 
-function Section({ label, children }) {
-  return (
-    <View style={styles.section}>
-      <SectionLabel label={label} />
-      {children}
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
   list: { flex: 1 },
   content: { flexGrow: 1, gap: SPACING.medium, paddingTop: SPACING.tiny },
-  section: { gap: SPACING.small },
 });

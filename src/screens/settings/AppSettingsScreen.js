@@ -1,10 +1,16 @@
-import { CardList, ListRow, ScreenContainer, ScreenHeader, SectionLabel } from '../../components';
+import {
+  CardList,
+  DisclaimerStatements,
+  ListRow,
+  ScreenContainer,
+  ScreenHeader,
+  SectionLabel,
+} from '../../components';
 import { SCREEN_NAMES } from '../../constants';
 import { getActiveLayout } from '../../domain/config';
 import { useConfigStore } from '../../hooks/useStores';
 import { MESSAGES } from '../../i18n';
 import CprSettingsSection from '../cpr/CprSettingsSection';
-import DisclaimerStatements from '../disclaimer/components/DisclaimerStatements';
 import WatchSettingsRow from '../watch/WatchSettingsRow';
 import DeleteAllDataButton from './components/DeleteAllDataButton';
 import DisplaySettings from './components/DisplaySettings';

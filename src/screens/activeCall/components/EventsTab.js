@@ -3,7 +3,8 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import { EmptyCard } from '../../../components';
 import { SCREEN_NAMES, SPACING } from '../../../constants';
-import { getActiveLayout, getLayoutButtons } from '../../../domain/config';
+import { getActiveLayout } from '../../../domain/config';
+import useLayoutButtons from '../../../hooks/useLayoutButtons';
 import { useConfigStore } from '../../../hooks/useStores';
 import { MESSAGES } from '../../../i18n';
 import useButtonActions from '../hooks/useButtonActions';
@@ -22,7 +23,7 @@ export default function EventsTab() {
 }
 
 function ButtonGrid({ layout }) {
-  const buttons = useConfigStore((state) => state.buttons);
+  const buttons = useLayoutButtons(layout);
   const { logButton, openButtonSheet } = useButtonActions();
 
   return (
@@ -31,7 +32,7 @@ function ButtonGrid({ layout }) {
       style={styles.scroll}
       contentContainerStyle={styles.grid}
     >
-      {getLayoutButtons({ buttons }, layout).map((button) => (
+      {buttons.map((button) => (
         <GridButton
           key={button.id}
           button={button}

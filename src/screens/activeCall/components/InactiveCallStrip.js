@@ -1,10 +1,10 @@
 import { Strip } from '../../../components';
 import { getLastActivityAt } from '../../../domain/calls';
 import { getElapsedMs, HOUR_MS } from '../../../domain/time';
+import useStartCall from '../../../hooks/useStartCall';
 import { useCallStore, useClockStore } from '../../../hooks/useStores';
 import { MESSAGES } from '../../../i18n';
 import { selectActiveRecord } from '../../../store/selectors';
-import useStartCall from '../../home/hooks/useStartCall';
 
 const MIN_INACTIVE_HOURS = 2;
 

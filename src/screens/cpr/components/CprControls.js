@@ -2,10 +2,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../../constants';
 import { getPrimaryAction, isActionOffered } from '../../../domain/cpr/actions';
+import useLogCprAction from '../../../hooks/useLogCprAction';
 import useOverlays from '../../../hooks/useOverlays';
 import useTapGuard from '../../../hooks/useTapGuard';
 import { MESSAGES } from '../../../i18n';
-import useLogCprAction from '../hooks/useLogCprAction';
 import usePanelMetrics from '../hooks/usePanelMetrics';
 import { ACTION_APPEARANCE } from '../options';
 import CprButton from './CprButton';
@@ -18,7 +18,7 @@ export default function CprControls({ record, overview }) {
   const { lastShock, lastRhythm, epinephrineCount } = overview;
   const { openSheet, showDialog } = useOverlays();
   const logAction = useLogCprAction();
-  const acceptPrimaryTap = useTapGuard();
+  const { acceptTap } = useTapGuard();
   const rowStyle = [styles.row, { height: usePanelMetrics().minButtonHeight }];
   const primaryAction = getPrimaryAction(state);
 
@@ -32,7 +32,7 @@ export default function CprControls({ record, overview }) {
   }
 
   function logPrimaryAction(tapTimeMs) {
-    if (acceptPrimaryTap()) logAction(primaryAction, tapTimeMs);
+    if (acceptTap()) logAction(primaryAction, tapTimeMs);
   }
 
   function confirmStop(tapTimeMs) {

@@ -8,7 +8,7 @@ export default function MetronomeButton({ style }) {
   const { metronomeOn, soundOn } = useConfigStore((state) => state.settings);
   const updateSettings = useConfigStore((state) => state.updateSettings);
   const { showMessage } = useOverlays();
-  const acceptTap = useTapGuard();
+  const { acceptTap } = useTapGuard();
 
   function toggleMetronome() {
     if (!acceptTap()) return;

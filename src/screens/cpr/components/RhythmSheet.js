@@ -3,10 +3,10 @@ import { StyleSheet } from 'react-native';
 import { Button, Sheet } from '../../../components';
 import { SPACING, TARGET_SIZE } from '../../../constants';
 import { formatClockTime } from '../../../domain/time';
+import useLogCprAction from '../../../hooks/useLogCprAction';
 import useOverlays from '../../../hooks/useOverlays';
 import useTimeFormat from '../../../hooks/useTimeFormat';
 import { MESSAGES } from '../../../i18n';
-import useLogCprAction from '../hooks/useLogCprAction';
 import { ACTION_APPEARANCE, RHYTHM_OPTIONS } from '../options';
 
 /** Logs the chosen rhythm at tapTimeMs, the time of the tap that opened the sheet. */

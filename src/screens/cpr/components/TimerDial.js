@@ -2,8 +2,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components';
 import { useConfigStore } from '../../../hooks/useStores';
+import { getTimerDisplay } from '../../../i18n/timerDisplay';
 import useCprStatus from '../hooks/useCprStatus';
-import { getTimerDisplay } from '../timerDisplay';
 import TimerRing from './TimerRing';
 
 const WIDTH_WITHOUT_RING = 92;

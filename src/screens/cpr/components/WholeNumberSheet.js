@@ -1,18 +1,16 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, Sheet } from '../../../components';
+import { Button, Keypad, QuantityDisplay, Sheet } from '../../../components';
 import {
   applyKey,
   createQuantityField,
   setFieldText,
 } from '../../../domain/medications/quantityField';
 import useFrame from '../../../hooks/useFrame';
+import useKeypadMetrics from '../../../hooks/useKeypadMetrics';
 import useOverlays from '../../../hooks/useOverlays';
 import { formatError, MESSAGES } from '../../../i18n';
-import Keypad from '../../medications/components/Keypad';
-import QuantityDisplay from '../../medications/components/QuantityDisplay';
-import useEditorMetrics from '../../medications/hooks/useEditorMetrics';
 
 /**
  * Asks for one integer on the in-app keypad, whose keys suit gloves. `parseText(text)` returns a
@@ -28,7 +26,7 @@ export default function WholeNumberSheet({
 }) {
   const { closeSheet } = useOverlays();
   const { contentWidth } = useFrame();
-  const { gap } = useEditorMetrics();
+  const { gap } = useKeypadMetrics();
   const [field, setField] = useState(() => createQuantityField({ quantity: initialValue, unit }));
   const [error, setError] = useState(null);
 

@@ -1,12 +1,16 @@
 import { memo, useCallback, useEffect, useMemo, useRef } from 'react';
 import { SectionList, StyleSheet, View } from 'react-native';
 
-import { Divider, SectionLabel } from '../../../components';
-import { BORDER_WIDTH, RADIUS, SPACING } from '../../../constants';
+import { CallRow, Divider, SectionLabel } from '../../../components';
+import {
+  CARD_BOTTOM_STYLE,
+  CARD_TOP_STYLE,
+  getCardPartStyle,
+} from '../../../components/cardPartStyles';
+import { SPACING } from '../../../constants';
 import useStyleSheet from '../../../hooks/useStyleSheet';
 import { MESSAGES } from '../../../i18n';
 import { groupEntries } from '../callSections';
-import CallRow from './CallRow';
 import DeletableCallRow from './DeletableCallRow';
 
 const INITIAL_ROW_COUNT = 12;
@@ -63,7 +67,6 @@ export default memo(function CallSectionList({ entries, query }) {
   );
 });
 
-// A virtualized section has no container, so each cell draws its part of the card.
 const CallCell = memo(function CallCell({ entry, isFirst, isLast, onSwipeStart }) {
   const styles = useStyleSheet(createStyles);
 
@@ -87,20 +90,11 @@ const createStyles = (palette) =>
     header: { paddingBottom: SPACING.small, backgroundColor: palette.pageBackground },
     cell: {
       overflow: 'hidden',
-      borderLeftWidth: BORDER_WIDTH,
-      borderRightWidth: BORDER_WIDTH,
-      borderColor: palette.outline,
-      backgroundColor: palette.surface,
+      ...getCardPartStyle(palette),
     },
-    firstCell: {
-      borderTopWidth: BORDER_WIDTH,
-      borderTopLeftRadius: RADIUS.card,
-      borderTopRightRadius: RADIUS.card,
-    },
+    firstCell: CARD_TOP_STYLE,
     lastCell: {
       marginBottom: SPACING.page,
-      borderBottomWidth: BORDER_WIDTH,
-      borderBottomLeftRadius: RADIUS.card,
-      borderBottomRightRadius: RADIUS.card,
+      ...CARD_BOTTOM_STYLE,
     },
   });

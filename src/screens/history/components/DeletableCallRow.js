@@ -2,11 +2,10 @@ import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 
-import { AppText, Icon, Touchable } from '../../../components';
+import { AppText, CallRow, Icon, Touchable } from '../../../components';
+import useConfirmDeleteCall from '../../../hooks/useConfirmDeleteCall';
 import useStyleSheet from '../../../hooks/useStyleSheet';
 import { MESSAGES } from '../../../i18n';
-import useConfirmDeleteCall from '../hooks/useConfirmDeleteCall';
-import CallRow from './CallRow';
 
 const ACCESSIBILITY_ACTIONS = [{ name: 'delete', label: MESSAGES.history.deleteCall }];
 

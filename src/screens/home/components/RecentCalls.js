@@ -2,12 +2,19 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 
-import { Badge, Button, Card, CardList, EmptyState, SectionLabel } from '../../../components';
+import {
+  Badge,
+  Button,
+  CallRow,
+  Card,
+  CardList,
+  EmptyState,
+  SectionLabel,
+} from '../../../components';
 import { SCREEN_NAMES } from '../../../constants';
+import { countUndocumentedCalls } from '../../../domain/callStatus';
 import { useHistoryStore } from '../../../hooks/useStores';
 import { MESSAGES } from '../../../i18n';
-import { countUndocumentedCalls } from '../../history/callStatus';
-import CallRow from '../../history/components/CallRow';
 
 const RECENT_CALL_COUNT = 5;
 

@@ -4,8 +4,8 @@ import { Button, LabeledInput, Sheet } from '../../../components';
 import { changeDrug } from '../../../domain/layouts/buttonForm';
 import { LIMITS } from '../../../domain/limits';
 import { MESSAGES } from '../../../i18n';
-import DosePresetEditor from '../../medications/components/DosePresetEditor';
-import DrugPicker from '../../medications/components/DrugPicker';
+import DosePresetEditor from '../../medications/DosePresetEditor';
+import DrugPicker from '../../medications/DrugPicker';
 import useButtonForm from '../hooks/useButtonForm';
 import ButtonOptions from './ButtonOptions';
 

@@ -1,11 +1,9 @@
-import { StyleSheet, View } from 'react-native';
-
 import {
   CardList,
+  LabeledGroup,
   ListRow,
   Notice,
   OptionGroup,
-  SectionLabel,
   SwitchField,
 } from '../../../components';
 import { CATEGORIES } from '../../../domain/events';
@@ -26,8 +24,7 @@ export default function ButtonOptions({ fields, drug, onChange, onEditDrug, onEd
 
   return (
     <>
-      <View style={styles.field}>
-        <SectionLabel label={layouts.category} />
+      <LabeledGroup label={layouts.category}>
         <OptionGroup
           label={layouts.category}
           options={CATEGORY_OPTIONS}
@@ -36,7 +33,7 @@ export default function ButtonOptions({ fields, drug, onChange, onEditDrug, onEd
           isWrapped
         />
         {fields.category === 'cpr' && <Notice text={layouts.cprNotice} tone="slate" />}
-      </View>
+      </LabeledGroup>
       <CardList>
         {isShortcut && (
           <ListRow
@@ -59,14 +56,9 @@ export default function ButtonOptions({ fields, drug, onChange, onEditDrug, onEd
           onChange={(showOnWatch) => onChange({ ...fields, showOnWatch })}
         />
       </CardList>
-      <View style={styles.field}>
-        <SectionLabel label={layouts.color} />
+      <LabeledGroup label={layouts.color}>
         <ColorField value={fields.color} onChange={(color) => onChange({ ...fields, color })} />
-      </View>
+      </LabeledGroup>
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  field: { gap: 6 },
-});

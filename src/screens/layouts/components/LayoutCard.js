@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import { AppText, Badge, Button, Card, Icon, IconButton, ListRow } from '../../../components';
 import { SPACING } from '../../../constants';
 import { getToneName } from '../../../domain/colors';
+import useLayoutButtons from '../../../hooks/useLayoutButtons';
 import useStyleSheet from '../../../hooks/useStyleSheet';
 import { MESSAGES } from '../../../i18n';
-import useLayoutButtons from '../hooks/useLayoutButtons';
 
 const PREVIEW_BUTTON_COUNT = 6;
 

@@ -5,8 +5,8 @@ import { OptionButton, OptionGroup } from '../../../components';
 import { MAX_FONT_SCALE, TARGET_SIZE } from '../../../constants';
 import { STANDARD_CHOICES } from '../../../domain/medications/units';
 import useFrame from '../../../hooks/useFrame';
+import useTapGuard from '../../../hooks/useTapGuard';
 import { MESSAGES } from '../../../i18n';
-import useTapLockout from '../hooks/useTapLockout';
 
 const CHARACTER_WIDTH = 8.6;
 const OPTION_INSETS = 11;
@@ -28,7 +28,7 @@ export default function ChoiceRow({
   const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE.fixedSlot);
   // The initial value stays in the row after another is selected, so that no option moves.
   const [initialValue] = useState(value);
-  const { startLockout, isLockedOut } = useTapLockout();
+  const { recordTap, isDoubleTap } = useTapGuard();
 
   const initialChoices = getVisibleChoices(choiceField, initialValue, contentWidth, fontScale);
   const choices =
@@ -38,9 +38,9 @@ export default function ChoiceRow({
 
   function selectChoice(choice) {
     if (choice !== value) {
-      startLockout();
+      recordTap();
       onChange(choice);
-    } else if (isOptional && !isLockedOut()) {
+    } else if (isOptional && !isDoubleTap()) {
       onChange(null);
     }
   }

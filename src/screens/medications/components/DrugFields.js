@@ -1,6 +1,4 @@
-import { StyleSheet, View } from 'react-native';
-
-import { AppText, LabeledInput, SectionLabel } from '../../../components';
+import { AppText, LabeledGroup, LabeledInput } from '../../../components';
 import { LIMITS } from '../../../domain/limits';
 import { MESSAGES } from '../../../i18n';
 import ChoiceList from './ChoiceList';
@@ -41,18 +39,12 @@ export default function DrugFields({ form }) {
         autoFocus={form.fields.name === ''}
         hasReminder
       />
-      <View style={styles.field}>
-        <SectionLabel label={messages.defaultUnit} />
+      <LabeledGroup label={messages.defaultUnit}>
         <ChoiceRow {...getChoiceProps('unit')} onOpenChoices={form.setOpenChoiceField} />
-      </View>
-      <View style={styles.field}>
-        <SectionLabel label={messages.defaultRateUnit} trailing={optionalHint} />
+      </LabeledGroup>
+      <LabeledGroup label={messages.defaultRateUnit} trailing={optionalHint}>
         <ChoiceRow {...getChoiceProps('rateUnit')} onOpenChoices={form.setOpenChoiceField} />
-      </View>
+      </LabeledGroup>
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  field: { gap: 6 },
-});

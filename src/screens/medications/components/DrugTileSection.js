@@ -1,6 +1,6 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { AppText, Icon, SectionLabel, Touchable } from '../../../components';
+import { AppText, Icon, LabeledGroup, Touchable } from '../../../components';
 import { getLabelFontSize, getTileMetrics } from '../../../components/tileMetrics';
 import { BORDER_WIDTH, getTintStyle, RADIUS, SPACING, TARGET_SIZE } from '../../../constants';
 import useDeferredItems from '../../../hooks/useDeferredItems';
@@ -58,16 +58,14 @@ export default function DrugTileSection({
   }
 
   return (
-    <View style={styles.section}>
-      <SectionLabel label={label} />
+    <LabeledGroup label={label} gap={SPACING.small}>
       <View style={styles.grid}>{mountedDrugs.map(renderTile)}</View>
-    </View>
+    </LabeledGroup>
   );
 }
 
 const createStyles = (palette) =>
   StyleSheet.create({
-    section: { gap: SPACING.small },
     grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.small },
     tile: {
       justifyContent: 'center',

@@ -5,9 +5,9 @@ import { TARGET_SIZE } from '../../../constants';
 import { acceptsRoute, MEDICATION_KINDS } from '../../../domain/medications/drafts';
 import { getFieldName, isKindAvailable } from '../../../domain/medications/entry';
 import { getRateStep } from '../../../domain/medications/rateSteps';
+import useKeypadMetrics from '../../../hooks/useKeypadMetrics';
 import { MESSAGES } from '../../../i18n';
 import { getEntryCaption } from '../entryCaption';
-import useEditorMetrics from '../hooks/useEditorMetrics';
 import QuantityEditor from './QuantityEditor';
 
 /**
@@ -16,7 +16,7 @@ import QuantityEditor from './QuantityEditor';
  */
 export default function EntryPane({ form, medication, error, onChange, onOpenChoices }) {
   const messages = MESSAGES.medications;
-  const metrics = useEditorMetrics();
+  const metrics = useKeypadMetrics();
   const { entry, course } = medication;
   const fieldName = getFieldName(entry.kind);
   const caption = getEntryCaption(medication, form);

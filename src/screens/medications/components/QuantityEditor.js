@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { Keypad, QuantityDisplay } from '../../../components';
 import {
   applyKey,
   applyRateStep,
@@ -8,11 +9,9 @@ import {
   setFieldUnit,
 } from '../../../domain/medications/quantityField';
 import useFrame from '../../../hooks/useFrame';
+import useKeypadMetrics from '../../../hooks/useKeypadMetrics';
 import { MESSAGES } from '../../../i18n';
-import useEditorMetrics from '../hooks/useEditorMetrics';
 import ChoiceRow from './ChoiceRow';
-import Keypad from './Keypad';
-import QuantityDisplay from './QuantityDisplay';
 import RateStepButton, { RATE_STEP_BUTTON_WIDTH } from './RateStepButton';
 
 const UNIT_FIELDS = { amount: 'unit', rate: 'rateUnit' };
@@ -31,7 +30,7 @@ export default function QuantityEditor({
   onChange,
   onOpenChoices,
 }) {
-  const { gap } = useEditorMetrics();
+  const { gap } = useKeypadMetrics();
   const { contentWidth } = useFrame();
   const hasSteps = rateStep !== null;
 

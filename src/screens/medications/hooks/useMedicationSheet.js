@@ -5,9 +5,9 @@ import { createMedicationDraft } from '../../../domain/medications/drafts';
 import { parseEntry } from '../../../domain/medications/entry';
 import useEventForm from '../../../hooks/useEventForm';
 import { useConfigStore } from '../../../hooks/useStores';
+import useTapGuard from '../../../hooks/useTapGuard';
 import { formatError } from '../../../i18n';
 import useMedicationEntry from './useMedicationEntry';
-import useTapLockout from './useTapLockout';
 
 /**
  * Holds the pane and the actions of MedicationSheet. `pane` is 'picker', 'initialTime', 'entry',
@@ -23,11 +23,11 @@ export default function useMedicationSheet({ target, drugId, kind, buttonId, onS
   const [pane, setPane] = useState(drug ? firstPane : 'picker');
   const [entryError, setEntryError] = useState(null);
   // The save button, with a prefilled dose, can appear where a drug tile or Next was.
-  const { startLockout, endLockout, isLockedOut } = useTapLockout();
+  const { recordTap, clearTap, isDoubleTap } = useTapGuard();
 
   function showPane(nextPane) {
     if (nextPane === pane) return;
-    if (nextPane === 'entry') startLockout();
+    if (nextPane === 'entry') recordTap();
     Keyboard.dismiss();
     setPane(nextPane);
   }
@@ -41,7 +41,7 @@ export default function useMedicationSheet({ target, drugId, kind, buttonId, onS
   function changeEntry(changes) {
     medication.setEntry({ ...entry, ...changes });
     setEntryError(null);
-    endLockout();
+    clearTap();
   }
 
   // Storing the entry keeps a changed time from replacing a prefill that is out of view.
@@ -55,7 +55,7 @@ export default function useMedicationSheet({ target, drugId, kind, buttonId, onS
   }
 
   function saveEntry() {
-    if (isLockedOut()) return;
+    if (isDoubleTap()) return;
     const values = parseEntry(entry);
     if (values.error) {
       setEntryError(formatError(values.error));

@@ -1,15 +1,15 @@
 import { createMedicationDraft, createRepeatDraft } from '../../../domain/medications/drafts';
 import useLogEvent from '../../../hooks/useLogEvent';
 import useOverlays from '../../../hooks/useOverlays';
+import useTapGuard from '../../../hooks/useTapGuard';
 import MedicationSheet from '../MedicationSheet';
-import useTapLockout from './useTapLockout';
 
 /** Returns the handlers of the Meds tab of the active call, whose id is callId. */
 export default function useMedsTabActions(callId) {
   const { openSheet } = useOverlays();
   const logEvent = useLogEvent();
   // A stop removes its card, which moves another drug's Stop or Repeat under the finger.
-  const { startLockout, isLockedOut } = useTapLockout();
+  const { acceptTap, isDoubleTap } = useTapGuard();
 
   return {
     openEntry(tapTimeMs, drugId, kind) {
@@ -21,13 +21,12 @@ export default function useMedsTabActions(callId) {
     },
 
     stopInfusion(tapTimeMs, drug) {
-      if (isLockedOut()) return;
-      startLockout();
+      if (!acceptTap()) return;
       logEvent(createMedicationDraft(drug, { kind: 'infusionStop' }), tapTimeMs);
     },
 
     repeatDose(tapTimeMs, drug, dose) {
-      if (!isLockedOut()) logEvent(createRepeatDraft(drug, dose), tapTimeMs);
+      if (!isDoubleTap()) logEvent(createRepeatDraft(drug, dose), tapTimeMs);
     },
   };
 }

@@ -1,11 +1,12 @@
 import { useCallStore, useStores } from '../../../hooks/useStores';
 import { MESSAGES } from '../../../i18n';
+import { selectHasActiveCall } from '../../../store/selectors';
 import RecoveryScreen from './RecoveryScreen';
 
 /** `onReturn` mounts the screens again, which open on the active call if there is one. */
 export default function CrashScreen({ onReturn }) {
   const { calls, overlays } = useStores();
-  const isCallActive = useCallStore((state) => state.activeCallId !== null);
+  const isCallActive = useCallStore(selectHasActiveCall);
   const text = isCallActive ? MESSAGES.recovery.crashDuringCall : MESSAGES.recovery.crash;
 
   function returnToApp() {

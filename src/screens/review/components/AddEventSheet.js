@@ -1,10 +1,9 @@
-import { useShallow } from 'zustand/react/shallow';
-
 import { CardList, ListRow, SectionLabel, Sheet } from '../../../components';
 import { CATEGORY_ICONS } from '../../../constants';
 import { getToneName } from '../../../domain/colors';
-import { getActiveLayout, getLayoutButtons } from '../../../domain/config';
+import { getActiveLayout } from '../../../domain/config';
 import { formatDose } from '../../../domain/medications/format';
+import useLayoutButtons from '../../../hooks/useLayoutButtons';
 import useOverlays from '../../../hooks/useOverlays';
 import { useConfigStore } from '../../../hooks/useStores';
 import { MESSAGES } from '../../../i18n';
@@ -28,7 +27,7 @@ const EVENT_TYPES = [
 /** Asks what was missed, then opens the sheet that logs such an event. */
 export default function AddEventSheet({ callId }) {
   const { openSheet } = useOverlays();
-  const buttons = useConfigStore(useShallow(selectActiveButtons));
+  const buttons = useLayoutButtons(useConfigStore(getActiveLayout));
   const target = { mode: 'add', callId };
 
   function openButtonSheet(button) {
@@ -66,8 +65,4 @@ export default function AddEventSheet({ callId }) {
       )}
     </Sheet>
   );
-}
-
-function selectActiveButtons(config) {
-  return getLayoutButtons(config, getActiveLayout(config));
 }

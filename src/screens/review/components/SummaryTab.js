@@ -1,7 +1,12 @@
 import { SectionList, StyleSheet, View } from 'react-native';
 
 import { AppText, EmptyCard, Icon } from '../../../components';
-import { BORDER_WIDTH, CATEGORY_ICONS, RADIUS, SPACING } from '../../../constants';
+import {
+  CARD_BOTTOM_STYLE,
+  CARD_TOP_STYLE,
+  getCardPartStyle,
+} from '../../../components/cardPartStyles';
+import { CATEGORY_ICONS, RADIUS, SPACING } from '../../../constants';
 import useFrame from '../../../hooks/useFrame';
 import { useClockStore, useConfigStore } from '../../../hooks/useStores';
 import useStyleSheet from '../../../hooks/useStyleSheet';
@@ -33,7 +38,6 @@ export default function SummaryTab({ record }) {
     return <EmptyCard icon="reader-outline" {...MESSAGES.review.emptyStates.summary} />;
   }
 
-  // A card is drawn in three parts so that the rows inside it are virtualized.
   return (
     <SectionList
       sections={sections.map(({ name, title, rows }) => ({ name, title, data: rows }))}
@@ -90,26 +94,19 @@ const createStyles = (palette) =>
       alignItems: 'center',
       gap: SPACING.small,
       paddingHorizontal: SPACING.page,
-      borderLeftWidth: BORDER_WIDTH,
-      borderRightWidth: BORDER_WIDTH,
-      borderColor: palette.outline,
-      backgroundColor: palette.surface,
+      ...getCardPartStyle(palette),
     },
     header: {
       paddingTop: SPACING.page,
       paddingBottom: SPACING.tiny,
-      borderTopWidth: BORDER_WIDTH,
-      borderTopLeftRadius: RADIUS.card,
-      borderTopRightRadius: RADIUS.card,
+      ...CARD_TOP_STYLE,
     },
     row: { paddingVertical: 5 },
     stackedRow: { flexDirection: 'column', alignItems: 'stretch', gap: 0, paddingVertical: 10 },
     footer: {
       height: RADIUS.card,
       marginBottom: SPACING.small,
-      borderBottomWidth: BORDER_WIDTH,
-      borderBottomLeftRadius: RADIUS.card,
-      borderBottomRightRadius: RADIUS.card,
+      ...CARD_BOTTOM_STYLE,
     },
     texts: { flex: 1 },
     label: { fontWeight: '500' },

@@ -37,7 +37,7 @@ export default memo(function TimelineRow({
   onToggle,
 }) {
   const styles = useStyleSheet(createStyles);
-  const acceptTap = useTapGuard();
+  const { acceptTap } = useTapGuard();
   const { isTextLarge } = useFrame();
 
   // Values and marks depend on earlier events. Selecting them keeps those events out of the props.

@@ -1,10 +1,10 @@
 import { MenuSheet, TextPromptSheet } from '../../../components';
 import { createIndexEntry, getDefaultCallLabel } from '../../../domain/calls';
 import { LIMITS } from '../../../domain/limits';
+import useConfirmDeleteCall from '../../../hooks/useConfirmDeleteCall';
 import useOverlays from '../../../hooks/useOverlays';
 import { useStores } from '../../../hooks/useStores';
 import { MESSAGES } from '../../../i18n';
-import useConfirmDeleteCall from '../../history/hooks/useConfirmDeleteCall';
 import CallTimesSheet from '../components/CallTimesSheet';
 
 const TEXT = MESSAGES.review;

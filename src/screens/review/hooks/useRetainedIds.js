@@ -1,4 +1,5 @@
-import { useCallback, useEffect, useState } from 'react';
+import { useCallback, useState } from 'react';
+import useTimeout from '../../../hooks/useTimeout';
 
 const RETENTION_TIMEOUT_MS = 1000;
 
@@ -10,11 +11,7 @@ export default function useRetainedIds() {
   const [retainedIds, setRetainedIds] = useState([]);
   const retainId = useCallback((eventId) => setRetainedIds((ids) => [...ids, eventId]), []);
 
-  useEffect(() => {
-    if (retainedIds.length === 0) return undefined;
-    const timeoutId = setTimeout(() => setRetainedIds([]), RETENTION_TIMEOUT_MS);
-    return () => clearTimeout(timeoutId);
-  }, [retainedIds]);
+  useTimeout(retainedIds.length > 0 && retainedIds, RETENTION_TIMEOUT_MS, () => setRetainedIds([]));
 
   return { retainedIds, retainId };
 }

@@ -2,11 +2,12 @@ import { Button } from '../../../components';
 import useOverlays from '../../../hooks/useOverlays';
 import { useCallStore, useLifecycleStore } from '../../../hooks/useStores';
 import { MESSAGES } from '../../../i18n';
+import { selectHasActiveCall } from '../../../store/selectors';
 
 export default function DeleteAllDataButton() {
   const { settings } = MESSAGES;
   const { showDialog, showMessage } = useOverlays();
-  const hasActiveCall = useCallStore((state) => state.activeCallId !== null);
+  const hasActiveCall = useCallStore(selectHasActiveCall);
   const deleteAllData = useLifecycleStore((state) => state.deleteAllData);
 
   function confirmDeletion() {

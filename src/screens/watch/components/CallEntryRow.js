@@ -1,10 +1,10 @@
 import { ListRow } from '../../../components';
+import { getAgeInDays } from '../../../domain/callStatus';
 import { getElapsedMs } from '../../../domain/time';
 import { useClockStore } from '../../../hooks/useStores';
 import useTimeFormat from '../../../hooks/useTimeFormat';
 import { MESSAGES } from '../../../i18n';
 import { joinDetails } from '../../../i18n/grammar';
-import { getAgeInDays } from '../../history/callStatus';
 
 const ICONS_BY_DEVICE = { phone: 'phone-portrait-outline', watch: 'watch-outline' };
 

@@ -2,8 +2,8 @@ import { useMemo, useState } from 'react';
 
 import { Button, CardList, EmptyState, SectionLabel, Sheet } from '../../../components';
 import { listMergeTargets } from '../../../domain/merge/mergeTargets';
+import useAllEntries from '../../../hooks/useAllEntries';
 import { formatError, MESSAGES } from '../../../i18n';
-import useAllEntries from '../../history/hooks/useAllEntries';
 import useConfirmMerge from '../hooks/useConfirmMerge';
 import CallEntryRow from './CallEntryRow';
 

@@ -9,7 +9,7 @@ export default function NoticeList({ navigation }) {
   const notices = useSyncStore((state) => state.notices);
   const dismissNotice = useSyncStore((state) => state.dismissNotice);
   // The next notice moves under the finger, so a double tap would dismiss it unread.
-  const acceptTap = useTapGuard();
+  const { acceptTap } = useTapGuard();
 
   return notices.map((notice) =>
     notice.type === 'parallelCall' ? (

@@ -1,8 +1,9 @@
 import { StyleSheet, View } from 'react-native';
-
-import { AppText, CardList, IconTile } from '../../../components';
-import { SPACING } from '../../../constants';
-import { MESSAGES } from '../../../i18n';
+import { SPACING } from '../constants';
+import { MESSAGES } from '../i18n';
+import AppText from './AppText';
+import CardList from './CardList';
+import IconTile from './IconTile';
 
 const { trackingAid, noIdentifiers, localData } = MESSAGES.disclaimer.statements;
 

@@ -1,4 +1,4 @@
-import { DAY_MS, MINUTE_MS } from '../../domain/time';
+import { DAY_MS, MINUTE_MS } from './time';
 
 /** Returns 'unreadable', 'active', 'empty', 'undocumented' or 'documented' for an IndexEntry. */
 export function getEntryStatus({ isUnreadable, status, eventCount, documentedCount }) {

@@ -1,6 +1,6 @@
-import { createCprDraft } from '../../../domain/cpr/drafts';
-import useLogEvent from '../../../hooks/useLogEvent';
-import { useConfigStore } from '../../../hooks/useStores';
+import { createCprDraft } from '../domain/cpr/drafts';
+import useLogEvent from './useLogEvent';
+import { useConfigStore } from './useStores';
 
 /** Returns `(action, tapTimeMs, values?) => Result<event>`, which logs in the active call. */
 export default function useLogCprAction() {

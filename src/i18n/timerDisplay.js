@@ -1,9 +1,9 @@
-import { WARNING_THRESHOLD_MS } from '../../domain/cpr/cues';
-import { floorToSecond, formatCountdown, formatDuration } from '../../domain/time';
-import { MESSAGES } from '../../i18n';
+import { WARNING_THRESHOLD_MS } from '../domain/cpr/cues';
+import { floorToSecond, formatCountdown, formatDuration, SECOND_MS } from '../domain/time';
+import cpr from './cpr';
 
 const LONG_PAUSE_THRESHOLD_MS = 10_000;
-const { timer: TEXT, formatCycle } = MESSAGES.cpr;
+const { timer: TEXT, formatCycle } = cpr;
 
 /** Returns whether `status`, from getCprStatus, is in the last 10 s of a running cycle. */
 export function isCycleEnding({ state, remainingMs }) {
@@ -55,7 +55,7 @@ export function getTimerDisplay(status, cycleSeconds) {
   return {
     tone: 'slate',
     heading: TEXT.ready,
-    time: formatCountdown(cycleSeconds * 1000),
+    time: formatCountdown(cycleSeconds * SECOND_MS),
     caption: TEXT.cycleLength,
     label: TEXT.countdownLabel,
   };

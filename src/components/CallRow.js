@@ -1,14 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-
-import { Badge, ListRow } from '../../../components';
-import { SCREEN_NAMES } from '../../../constants';
-import { getElapsedMs } from '../../../domain/time';
-import { useClockStore } from '../../../hooks/useStores';
-import useTimeFormat from '../../../hooks/useTimeFormat';
-import { MESSAGES } from '../../../i18n';
-import { joinUnbreakable } from '../../../i18n/grammar';
-import { getAgeInDays, getEntryStatus } from '../callStatus';
+import { SCREEN_NAMES } from '../constants';
+import { getAgeInDays, getEntryStatus } from '../domain/callStatus';
+import { getElapsedMs } from '../domain/time';
+import { useClockStore } from '../hooks/useStores';
+import useTimeFormat from '../hooks/useTimeFormat';
+import { MESSAGES } from '../i18n';
+import { joinUnbreakable } from '../i18n/grammar';
+import Badge from './Badge';
+import ListRow from './ListRow';
 
 const APPEARANCE_BY_STATUS = {
   unreadable: { icon: 'warning-outline', tone: 'red' },

@@ -1,13 +1,12 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-
-import { Button } from '../../../components';
-import { SPACING } from '../../../constants';
-import { createAmountField, parseAmountField } from '../../../domain/medications/entry';
-import { formatDose } from '../../../domain/medications/format';
-import { formatError, MESSAGES } from '../../../i18n';
-import QuantityChoiceList from './QuantityChoiceList';
-import QuantityEditor from './QuantityEditor';
+import { Button } from '../../components';
+import { SPACING } from '../../constants';
+import { createAmountField, parseAmountField } from '../../domain/medications/entry';
+import { formatDose } from '../../domain/medications/format';
+import { formatError, MESSAGES } from '../../i18n';
+import QuantityChoiceList from './components/QuantityChoiceList';
+import QuantityEditor from './components/QuantityEditor';
 
 /** Edits the one-tap dose of a shortcut for `drug`. `onSave` receives it, or null to remove it. */
 export default function DosePresetEditor({ drug, dosePreset, onSave }) {

@@ -1,10 +1,11 @@
 import { StyleSheet, View } from 'react-native';
-
-import { AppText, Icon, Touchable } from '../../../components';
-import { RADIUS } from '../../../constants';
-import useStyleSheet from '../../../hooks/useStyleSheet';
-import { MESSAGES } from '../../../i18n';
-import useEditorMetrics from '../hooks/useEditorMetrics';
+import { RADIUS } from '../constants';
+import useKeypadMetrics from '../hooks/useKeypadMetrics';
+import useStyleSheet from '../hooks/useStyleSheet';
+import { MESSAGES } from '../i18n';
+import AppText from './AppText';
+import Icon from './Icon';
+import Touchable from './Touchable';
 
 const KEY_ROWS = [
   ['1', '2', '3'],
@@ -20,7 +21,7 @@ const KEY_NAMES = {
 
 export default function Keypad({ isIntegerOnly = false, onKeyPress }) {
   const styles = useStyleSheet(createStyles);
-  const { gap, keyHeight } = useEditorMetrics();
+  const { gap, keyHeight } = useKeypadMetrics();
 
   return KEY_ROWS.map((keys) => (
     <View key={keys[0]} style={[styles.row, { gap }]}>

@@ -1,5 +1,5 @@
-import { useStores } from '../../../hooks/useStores';
-import { formatError, MESSAGES } from '../../../i18n';
+import { formatError, MESSAGES } from '../i18n';
+import { useStores } from './useStores';
 
 /** Returns `(entry) => void`, which asks before it deletes the call of an IndexEntry. */
 export default function useConfirmDeleteCall() {

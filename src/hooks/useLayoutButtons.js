@@ -1,7 +1,6 @@
 import { useMemo } from 'react';
-
-import { getLayoutButtons } from '../../../domain/config';
-import { useConfigStore } from '../../../hooks/useStores';
+import { getLayoutButtons } from '../domain/config';
+import { useConfigStore } from './useStores';
 
 /** Returns the EventButtons of `layout` in display order. */
 export default function useLayoutButtons(layout) {

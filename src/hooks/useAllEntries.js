@@ -1,8 +1,7 @@
 import { useCallback, useEffect, useMemo, useState } from 'react';
-
-import { createIndexEntry } from '../../../domain/calls';
-import { useCallStore, useHistoryStore } from '../../../hooks/useStores';
-import { selectActiveRecord } from '../../../store/selectors';
+import { createIndexEntry } from '../domain/calls';
+import { selectActiveRecord } from '../store/selectors';
+import { useCallStore, useHistoryStore } from './useStores';
 
 /**
  * Returns `{ entries, isComplete, loadError, loadEntries }`. `entries` starts with the active call

@@ -1,14 +1,13 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-
-import { AppText, Button, ErrorText, IconButton, Notice, SearchInput } from '../../../components';
-import { SPACING } from '../../../constants';
-import { findDrugByName, searchDrugs, sortDrugs } from '../../../domain/medications/drugs';
-import { useConfigStore } from '../../../hooks/useStores';
-import { formatError, MESSAGES } from '../../../i18n';
-import { COMMON_DRUGS } from '../../../i18n/commonDrugs';
-import DrugTileSection from './DrugTileSection';
-import NewDrugForm from './NewDrugForm';
+import { AppText, Button, ErrorText, IconButton, Notice, SearchInput } from '../../components';
+import { SPACING } from '../../constants';
+import { findDrugByName, searchDrugs, sortDrugs } from '../../domain/medications/drugs';
+import { useConfigStore } from '../../hooks/useStores';
+import { formatError, MESSAGES } from '../../i18n';
+import { COMMON_DRUGS } from '../../i18n/commonDrugs';
+import DrugTileSection from './components/DrugTileSection';
+import NewDrugForm from './components/NewDrugForm';
 
 /**
  * Selects a drug, or adds one to the list and selects it. callDrugs are listed first. Common drugs

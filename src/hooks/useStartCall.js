@@ -1,11 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-
-import { createCprDraft } from '../../../domain/cpr/drafts';
-import useConfirmEndCall from '../../../hooks/useConfirmEndCall';
-import useLogEvent from '../../../hooks/useLogEvent';
-import useOpenActiveCall from '../../../hooks/useOpenActiveCall';
-import { useStores } from '../../../hooks/useStores';
-import { MESSAGES } from '../../../i18n';
+import { MESSAGES } from '../i18n';
+import useConfirmEndCall from './useConfirmEndCall';
+import useLogCprAction from './useLogCprAction';
+import useOpenActiveCall from './useOpenActiveCall';
+import { useStores } from './useStores';
 
 /**
  * Returns `{ startCall, startCardiacArrest }`, which take tapTimeMs. Home loses focus on the first
@@ -13,9 +11,9 @@ import { MESSAGES } from '../../../i18n';
  */
 export default function useStartCall() {
   const navigation = useNavigation();
-  const { calls, config } = useStores();
+  const { calls } = useStores();
   const confirmEndCall = useConfirmEndCall();
-  const logEvent = useLogEvent();
+  const logCprAction = useLogCprAction();
   const openActiveCall = useOpenActiveCall();
 
   function openNewCall(startedAtMs) {
@@ -35,9 +33,8 @@ export default function useStartCall() {
 
   function startCardiacArrest(tapTimeMs) {
     if (!navigation.isFocused()) return;
-    const { cycleSeconds } = config.getState().settings;
     calls.getState().startCall(tapTimeMs);
-    logEvent(createCprDraft('start', { cycleSeconds }), tapTimeMs);
+    logCprAction('start', tapTimeMs);
     openActiveCall();
   }
 

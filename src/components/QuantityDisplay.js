@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
-
-import { AppText, AppTextInput } from '../../../components';
-import { RADIUS, SPACING, TARGET_SIZE } from '../../../constants';
-import useAnnouncement from '../../../hooks/useAnnouncement';
-import usePalette from '../../../hooks/usePalette';
-import useEditorMetrics from '../hooks/useEditorMetrics';
+import { RADIUS, SPACING, TARGET_SIZE } from '../constants';
+import useAnnouncement from '../hooks/useAnnouncement';
+import useKeypadMetrics from '../hooks/useKeypadMetrics';
+import usePalette from '../hooks/usePalette';
+import AppText from './AppText';
+import AppTextInput from './AppTextInput';
 
 const FRAME_BORDER_WIDTH = 2;
 const MIN_FONT_SIZE = 20;
@@ -20,7 +20,7 @@ const UNIT_CHARACTER_WIDTH_EM = 0.58;
  */
 export default function QuantityDisplay({ label, field, caption, error, width, onChangeText }) {
   const palette = usePalette();
-  const { displayHeight, maxFontSize } = useEditorMetrics();
+  const { displayHeight, maxFontSize } = useKeypadMetrics();
   const isWarning = !error && Boolean(caption?.isWarning);
   const tone = palette.tones[getToneName(error, isWarning)];
   const innerWidth = width - 2 * (SPACING.small + FRAME_BORDER_WIDTH);
