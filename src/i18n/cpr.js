@@ -136,8 +136,8 @@ export default {
   },
 
   errors: {
-    notWholeNumber: ({ min, max }) => `Enter a whole number from ${min} to ${max}.`,
-    wholeNumberOutOfRange: ({ min, max }) => `The value must be between ${min} and ${max}.`,
+    notInteger: ({ min, max }) => `Enter a whole number from ${min} to ${max}.`,
+    integerOutOfRange: ({ min, max }) => `The value must be between ${min} and ${max}.`,
     cprActionMissing: () => 'Choose what happened.',
     rhythmMissing: () => 'Choose a rhythm.',
   },

@@ -6,7 +6,7 @@ import { isDoseEvent } from './drafts';
 
 /**
  * Totals the doses and boluses of each drug, ordered by first dose. given and priorToCare are
- * separate tallies; each is null when it has no dose.
+ * separate subtotals; each is null when it has no dose.
  */
 export const getDoseTotals = memoizeByReference((events) => {
   const dosesByDrugId = new Map();
@@ -17,12 +17,12 @@ export const getDoseTotals = memoizeByReference((events) => {
   return [...dosesByDrugId].map(([drugId, doses]) => ({
     drugId,
     drugName: doses.at(-1).label,
-    given: createTally(doses.filter((dose) => !dose.isPriorToCare)),
-    priorToCare: createTally(doses.filter((dose) => dose.isPriorToCare)),
+    given: createSubtotal(doses.filter((dose) => !dose.isPriorToCare)),
+    priorToCare: createSubtotal(doses.filter((dose) => dose.isPriorToCare)),
   }));
 });
 
-function createTally(doses) {
+function createSubtotal(doses) {
   if (doses.length === 0) return null;
   const dosesWithAmount = doses.filter((dose) => dose.amount !== null);
   return {

@@ -13,12 +13,12 @@ test.each([
 });
 
 test.each([
-  ['0', 'wholeNumberOutOfRange'],
-  ['1000', 'wholeNumberOutOfRange'],
-  ['1,000', 'notWholeNumber'],
-  ['2.5', 'notWholeNumber'],
-  ['-5', 'notWholeNumber'],
-  ['2 J/kg', 'notWholeNumber'],
+  ['0', 'integerOutOfRange'],
+  ['1000', 'integerOutOfRange'],
+  ['1,000', 'notInteger'],
+  ['2.5', 'notInteger'],
+  ['-5', 'notInteger'],
+  ['2 J/kg', 'notInteger'],
 ])('rejects "%s" with %s', (text, expectedCode) => {
   expect(parseJoules(text).error.code).toBe(expectedCode);
 });

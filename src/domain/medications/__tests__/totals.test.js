@@ -40,7 +40,7 @@ test.each([
   expect(MESSAGES.medications.describeTotal(total.given)).toBe(expectedTotal);
 });
 
-test('doses with isPriorToCare have their own tally', () => {
+test('doses with isPriorToCare have their own subtotal', () => {
   const events = [
     createDose(1, FENTANYL, 100, { isPriorToCare: true }),
     createDose(2, FENTANYL, 50),

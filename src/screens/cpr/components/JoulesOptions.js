@@ -6,7 +6,7 @@ import { useCallStore } from '../../../hooks/useStores';
 import { MESSAGES } from '../../../i18n';
 import { runBestEffort } from '../../../services/runBestEffort';
 import { ACTION_APPEARANCE, JOULES_OPTIONS } from '../options';
-import WholeNumberSheet from './WholeNumberSheet';
+import IntegerSheet from './IntegerSheet';
 
 /** Sets the energy of `shock`, which is already logged. The row stays, so a wrong tap is corrected. */
 export default function JoulesOptions({ shock }) {
@@ -21,7 +21,7 @@ export default function JoulesOptions({ shock }) {
   }
 
   function openJoulesSheet() {
-    openSheet(WholeNumberSheet, {
+    openSheet(IntegerSheet, {
       ...ACTION_APPEARANCE.shock,
       title: MESSAGES.cpr.shockEnergy,
       label: MESSAGES.cpr.joules,

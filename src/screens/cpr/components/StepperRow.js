@@ -2,10 +2,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText, IconButton, ListRow, Touchable } from '../../../components';
 import { SPACING, TARGET_SIZE } from '../../../constants';
-import { parseWholeNumber } from '../../../domain/cpr/wholeNumber';
+import { parseInteger } from '../../../domain/cpr/integerInput';
 import useOverlays from '../../../hooks/useOverlays';
 import { MESSAGES } from '../../../i18n';
-import WholeNumberSheet from './WholeNumberSheet';
+import IntegerSheet from './IntegerSheet';
 
 /** An integer setting within `range`. − and + move it by `step`; a tap on it opens a keypad. */
 export default function StepperRow({
@@ -21,12 +21,12 @@ export default function StepperRow({
   const { openSheet } = useOverlays();
 
   function openValueSheet() {
-    openSheet(WholeNumberSheet, {
+    openSheet(IntegerSheet, {
       title: label,
       subtitle: description,
       label: unitLabel,
       initialValue: value,
-      parseText: (text) => parseWholeNumber(text, range),
+      parseText: (text) => parseInteger(text, range),
       onSave: onChange,
     });
   }

@@ -30,21 +30,21 @@ export default function DoseTotalRow({
     <DrugActionRow drugName={drug.name} action={getAction()} onPress={openDose}>
       {given && (
         <AppText variant="caption" color="onSurfaceMuted">
-          {describeTally(given)} · <RelativeTime time={given.lastEvent.occurredAt} />
+          {describeSubtotal(given)} · <RelativeTime time={given.lastEvent.occurredAt} />
         </AppText>
       )}
       {priorToCare && (
         <AppText variant="caption" color="onSurfaceMuted">
-          {messages.formatPriorTotal(describeTally(priorToCare))}
+          {messages.formatPriorTotal(describeSubtotal(priorToCare))}
         </AppText>
       )}
     </DrugActionRow>
   );
 }
 
-function describeTally(tally) {
+function describeSubtotal(subtotal) {
   const { describeTotal, tab } = MESSAGES.medications;
-  const total = describeTotal(tally);
-  if (tally.doseCount === 1) return total;
-  return tab.formatRepeatedTotal(tally.doseCount, total, tally.missingAmountCount === 0);
+  const total = describeTotal(subtotal);
+  if (subtotal.doseCount === 1) return total;
+  return tab.formatRepeatedTotal(subtotal.doseCount, total, subtotal.missingAmountCount === 0);
 }

@@ -26,23 +26,23 @@ export function createInfusionRow(infusion, { isActive, formatMinute }) {
   return createRow(drugName, lastRate, [...rateDetails, stateDetail]);
 }
 
-/** Returns a row for each drug that has the tally tallyName: 'given' or 'priorToCare'. */
-export function createTotalRows(doseTotals, tallyName, { callEvents, formatMinute }) {
+/** Returns a row for each drug that has the subtotal subtotalName: 'given' or 'priorToCare'. */
+export function createTotalRows(doseTotals, subtotalName, { callEvents, formatMinute }) {
   const duplicateDoses = callEvents.filter(
     (event) => isDoseEvent(event) && isPossibleDuplicate(callEvents, event),
   );
 
   return doseTotals
-    .filter((total) => total[tallyName])
-    .map(({ drugName, [tallyName]: tally }) => {
-      const time = describeEventTime(tally.lastEvent, formatMinute);
-      const repeatDetail = joinDetails(TEXT.doseCount(tally.doseCount), TEXT.last(time));
-      const detail = tally.doseCount > 1 ? repeatDetail : time;
-      const { drugId, isPriorToCare, note } = tally.lastEvent;
+    .filter((total) => total[subtotalName])
+    .map(({ drugName, [subtotalName]: subtotal }) => {
+      const time = describeEventTime(subtotal.lastEvent, formatMinute);
+      const repeatDetail = joinDetails(TEXT.doseCount(subtotal.doseCount), TEXT.last(time));
+      const detail = subtotal.doseCount > 1 ? repeatDetail : time;
+      const { drugId, isPriorToCare, note } = subtotal.lastEvent;
       const hasDuplicate = duplicateDoses.some(
         (dose) => dose.drugId === drugId && dose.isPriorToCare === isPriorToCare,
       );
-      return createRow(drugName, MESSAGES.medications.describeTotal(tally), [
+      return createRow(drugName, MESSAGES.medications.describeTotal(subtotal), [
         detail,
         // The note of a dose from before our care can hold the time at which it was given.
         isPriorToCare && note,

@@ -16,7 +16,7 @@ import { formatError, MESSAGES } from '../../../i18n';
  * Asks for one integer on the in-app keypad, whose keys suit gloves. `parseText(text)` returns a
  * Result. Other props go to the Sheet.
  */
-export default function WholeNumberSheet({
+export default function IntegerSheet({
   label,
   unit,
   initialValue,
