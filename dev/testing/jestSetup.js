@@ -20,8 +20,15 @@ jest.mock('@gorhom/bottom-sheet', () => {
 // The real component sets state when its font has loaded, outside act().
 jest.mock('@expo/vector-icons/Ionicons', () => 'Ionicons');
 
-// @react-navigation/stack triggers this deprecation warning on import, once per test file.
+const LIBRARY_WARNING_PREFIXES = [
+  // @react-navigation/stack triggers this deprecation warning on import, once per test file.
+  'InteractionManager',
+  // Views have no native tag in Jest, so react-native-sortables cannot observe its scroll view.
+  '[Reanimated] animatedRef is not initialized in useScrollOffset',
+];
+
 const printWarning = console.warn;
 console.warn = (message, ...details) => {
-  if (!String(message).startsWith('InteractionManager')) printWarning(message, ...details);
+  const isExpected = LIBRARY_WARNING_PREFIXES.some((prefix) => String(message).startsWith(prefix));
+  if (!isExpected) printWarning(message, ...details);
 };

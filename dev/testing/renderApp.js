@@ -2,12 +2,15 @@ import { act, render, screen, userEvent } from '@testing-library/react-native';
 import { View } from 'react-native';
 
 import App from '../../App';
+import { CONFIG_KEY } from '../../src/storage/keys';
 import { createFakeServices } from '../fakes';
 import { seedConfig } from '../sampleData/seedConfig';
 import { seedStorage } from '../sampleData/seedStorage';
 import { getStoredRecords } from './getStoredRecords';
 
 export const TEST_START_TIME = '2027-01-08T14:02:00.000Z';
+
+export const user = userEvent.setup({ advanceTimers: advanceTime });
 
 /**
  * Renders the whole app over fakes, with fake timers that start at `startTime`. Storage is seeded
@@ -56,8 +59,25 @@ export async function renderApp({
     return (await readStoredRecords()).flatMap((record) => record.events);
   }
 
-  const user = userEvent.setup({ advanceTimers: advanceTime });
-  return { user, services, advanceTime, restartApp, readStoredRecords, readStoredEvents };
+  async function readStoredConfig() {
+    await advanceTime(0);
+    return JSON.parse(services.storage.values.get(CONFIG_KEY));
+  }
+
+  function setAppActive(isActive) {
+    return act(async () => services.appState.setIsActive(isActive));
+  }
+
+  return {
+    user,
+    services,
+    advanceTime,
+    restartApp,
+    setAppActive,
+    readStoredConfig,
+    readStoredRecords,
+    readStoredEvents,
+  };
 }
 
 export function renderActiveCall(options) {

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
+import { runAccessibilityAction } from '../../dev/testing/controls';
 import { advanceTime } from '../../dev/testing/renderApp';
 import { renderWatchApp } from '../../dev/testing/renderWatchApp';
-import { runTileAction } from '../../src/screens/layouts/__tests__/renderLayouts';
 import { pressPhoneButtons } from './phoneActions';
 
 const renderCall = () =>
@@ -22,7 +22,7 @@ async function renderQueuedTaps() {
 test('acceptance check 10: a button renamed on the phone is renamed on the watch within 5 s', async () => {
   const { user, watch } = await renderCall();
   await pressPhoneButtons(user, 'Back', 'Settings', /^Layouts/, /^My layout/);
-  runTileAction('Intubation', 'activate');
+  runAccessibilityAction(/^Intubation,/, 'activate');
   await user.clear(screen.getByLabelText('Label'));
   await user.type(screen.getByLabelText('Label'), 'RSI');
 

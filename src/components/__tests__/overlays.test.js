@@ -1,9 +1,9 @@
-import { act, screen } from '@testing-library/react-native';
+import BottomSheet from '@gorhom/bottom-sheet';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, BackHandler, Platform } from 'react-native';
 
+import { getButton, pasteText, pressControl, queryButton } from '../../../dev/testing/controls';
 import { renderActiveCall } from '../../../dev/testing/renderApp';
-
-const getButton = (name) => screen.getByRole('button', { name });
 
 afterEach(() => {
   jest.clearAllMocks();
@@ -24,8 +24,8 @@ describe("Android's back action", () => {
   });
 
   test('closes a sheet and stays on the screen', async () => {
-    const { user } = await renderActiveCall();
-    await user.press(getButton('Free text'));
+    await renderActiveCall();
+    await pressControl('Free text');
 
     pressBack();
 
@@ -34,8 +34,8 @@ describe("Android's back action", () => {
   });
 
   test('closes a dialog and stays on the screen', async () => {
-    const { user } = await renderActiveCall();
-    await user.press(getButton('End call'));
+    await renderActiveCall();
+    await pressControl('End call');
 
     pressBack();
 
@@ -44,29 +44,29 @@ describe("Android's back action", () => {
   });
 
   test('asks before it discards typed text', async () => {
-    const { user } = await renderActiveCall();
-    await user.press(getButton('Free text'));
-    await user.paste(screen.getByLabelText('Event'), 'Diverted');
+    await renderActiveCall();
+    await pressControl('Free text');
+    await pasteText('Event', 'Diverted');
 
     pressBack();
-    await user.press(getButton('Keep editing'));
+    await pressControl('Keep editing');
 
     expect(screen.getByLabelText('Event')).toHaveDisplayValue('Diverted');
   });
 });
 
 test('an open sheet hides the screen under it from screen readers', async () => {
-  const { user } = await renderActiveCall();
+  await renderActiveCall();
 
-  await user.press(getButton('Free text'));
+  await pressControl('Free text');
 
-  expect(screen.queryByRole('button', { name: 'End call' })).toBeNull();
+  expect(queryButton('End call')).toBeNull();
 });
 
 test('a logged event is announced', async () => {
-  const { user } = await renderActiveCall({ buttons: ['Intubation'] });
+  await renderActiveCall({ buttons: ['Intubation'] });
 
-  await user.press(getButton('Intubation'));
+  await pressControl('Intubation');
 
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
     'Intubation, Logged 14:02:00',
@@ -74,12 +74,31 @@ test('a logged event is announced', async () => {
 });
 
 test('an input error is announced', async () => {
-  const { user } = await renderActiveCall();
-  await user.press(getButton('Free text'));
+  await renderActiveCall();
+  await pressControl('Free text');
 
-  await user.press(getButton('Save'));
+  await pressControl('Save');
 
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
     'The event cannot be blank.',
   );
+});
+
+test('a touch closes a sheet whose opening animation never started', async () => {
+  jest.spyOn(BottomSheet.prototype, 'componentDidMount').mockImplementationOnce(() => {});
+  await renderActiveCall();
+  await pressControl('Free text');
+
+  fireEvent(screen.getByTestId('sheet-backdrop', { hidden: true }), 'responderRelease');
+
+  expect(getButton('End call')).toBeOnTheScreen();
+});
+
+test("VoiceOver's escape gesture closes a sheet", async () => {
+  await renderActiveCall();
+  await pressControl('Free text');
+
+  fireEvent(screen.getByLabelText('Event'), 'accessibilityEscape');
+
+  expect(getButton('End call')).toBeOnTheScreen();
 });

@@ -1,16 +1,17 @@
 import { screen } from '@testing-library/react-native';
 
+import { getButton, pressControl } from '../../../../dev/testing/controls';
 import { renderActiveCall } from '../../../../dev/testing/renderApp';
 import { createCprDraft } from '../../../domain/cpr/drafts';
 import { createMedicationDraft } from '../../../domain/medications/drafts';
+import { HOUR_MS } from '../../../domain/time';
 
-const getButton = (name) => screen.getByRole('button', { name });
 const getCallTimer = () => screen.getByRole('timer', { name: /^Call time/ });
 
 async function renderEndedCall() {
   const app = await renderActiveCall();
-  await app.user.press(getButton('End call'));
-  await app.user.press(getButton('End call'));
+  await pressControl('End call');
+  await pressControl('End call');
   return app;
 }
 
@@ -40,34 +41,34 @@ test('a call shows the identifying-data reminder', async () => {
 });
 
 test('Back leaves the call running', async () => {
-  const { user, readStoredRecords } = await renderActiveCall();
+  const { readStoredRecords } = await renderActiveCall();
 
-  await user.press(getButton('Back'));
+  await pressControl('Back');
 
   expect(await readStoredRecords()).toMatchObject([{ call: { status: 'active' } }]);
 });
 
 test('the banner on another screen returns to the call', async () => {
-  const { user } = await renderActiveCall();
-  await user.press(getButton('Back'));
-  await user.press(getButton('Settings'));
+  await renderActiveCall();
+  await pressControl('Back');
+  await pressControl('Settings');
 
-  await user.press(getButton(/^Call in progress/));
+  await pressControl(/^Call in progress/);
 
   expect(getButton('End call')).toBeOnTheScreen();
 });
 
-test('cancelling End call leaves the call running', async () => {
-  const { user, readStoredRecords } = await renderActiveCall();
-  await user.press(getButton('End call'));
+test('canceling End call leaves the call running', async () => {
+  const { readStoredRecords } = await renderActiveCall();
+  await pressControl('End call');
 
-  await user.press(getButton('Cancel'));
+  await pressControl('Cancel');
 
   expect(await readStoredRecords()).toMatchObject([{ call: { status: 'active' } }]);
 });
 
 test('the End call confirmation names CPR and each running infusion', async () => {
-  const { user } = await renderActiveCall({
+  await renderActiveCall({
     arrange({ calls }) {
       const drug = { id: 'propofol', name: 'Propofol' };
       const start = { kind: 'infusionStart', rate: 20, rateUnit: 'mcg/kg/min' };
@@ -76,7 +77,7 @@ test('the End call confirmation names CPR and each running infusion', async () =
     },
   });
 
-  await user.press(getButton('End call'));
+  await pressControl('End call');
 
   expect(screen.getByText(/^CPR and Propofol will be listed as running/)).toBeOnTheScreen();
 });
@@ -88,9 +89,9 @@ test('End call opens Call Review', async () => {
 });
 
 test('Back from Call Review after End call goes to Home', async () => {
-  const { user } = await renderEndedCall();
+  await renderEndedCall();
 
-  await user.press(getButton('Back'));
+  await pressControl('Back');
 
   expect(getButton(/^Start call/)).toBeOnTheScreen();
 });
@@ -101,8 +102,33 @@ test('the screen is kept awake during a call', async () => {
   expect(services.keepAwake.isActivated).toBe(true);
 });
 
-test('the screen may sleep after the call', async () => {
+test('keep-awake is deactivated after the call', async () => {
   const { services } = await renderEndedCall();
 
   expect(services.keepAwake.isActivated).toBe(false);
+});
+
+describe('a call that was left running', () => {
+  async function renderInactiveCall() {
+    const app = await renderActiveCall({ buttons: ['Intubation'] });
+    await app.restartApp({ downtimeMs: 8 * HOUR_MS });
+    return app;
+  }
+
+  test('offers a new call for the next patient', async () => {
+    const { readStoredRecords } = await renderInactiveCall();
+
+    await pressControl('No entry for 8 h. New patient?');
+    await pressControl('End and start');
+
+    expect((await readStoredRecords()).map(({ call }) => call.status)).toEqual(['ended', 'active']);
+  });
+
+  test('stops offering a new call after an entry', async () => {
+    await renderInactiveCall();
+
+    await pressControl('Intubation');
+
+    expect(screen.queryByText(/New patient/)).not.toBeOnTheScreen();
+  });
 });

@@ -1,30 +1,30 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 
+import { getButton, pressControl } from '../../../../dev/testing/controls';
 import { renderActiveCall, renderApp } from '../../../../dev/testing/renderApp';
 import { createTestEvent } from '../../../domain/__tests__/recordFixtures';
 import { LIMITS } from '../../../domain/limits';
 import { accept } from '../../../domain/result';
 
 const buttons = ['Intubation', 'IO access'];
-const getButton = (name) => screen.getByRole('button', { name });
 const getRecentRows = () => within(screen.getByLabelText('Last events')).queryAllByRole('button');
 
 test('acceptance check 2: a tap appears in the timeline at its tap time', async () => {
-  const { user, advanceTime } = await renderApp({ buttons });
-  await user.press(getButton(/^Start call/));
+  const { advanceTime } = await renderApp({ buttons });
+  await pressControl(/^Start call/);
   await advanceTime(3000);
 
-  await user.press(getButton('Intubation'));
-  await user.press(getButton('Timeline'));
+  await pressControl('Intubation');
+  await pressControl('Timeline');
 
   expect(getButton('Edit Intubation')).toHaveTextContent(/14:02:03.*\+00:03/);
 });
 
 test('a tap makes one storage write', async () => {
-  const { user, services } = await renderActiveCall({ buttons });
+  const { services } = await renderActiveCall({ buttons });
   services.storage.writtenKeys.length = 0;
 
-  await user.press(getButton('Intubation'));
+  await pressControl('Intubation');
 
   expect(services.storage.writtenKeys).toEqual([expect.stringMatching(/^call:/)]);
 });
@@ -70,33 +70,33 @@ test('a button shows its count and last time', async () => {
 });
 
 test('a tap vibrates', async () => {
-  const { user, services } = await renderActiveCall({ buttons });
+  const { services } = await renderActiveCall({ buttons });
 
-  await user.press(getButton('Intubation'));
+  await pressControl('Intubation');
 
   expect(services.haptics.tapCount).toBe(1);
 });
 
 test('the recent list holds the last five events, newest first', async () => {
   const labels = ['A', 'B', 'C', 'D', 'E', 'F'];
-  const { user } = await renderActiveCall({ buttons: labels });
+  await renderActiveCall({ buttons: labels });
 
-  for (const label of labels) await user.press(getButton(label));
+  for (const label of labels) await pressControl(label);
 
   const rowLabels = getRecentRows().map((row) => within(row).getByText(/^[A-F]$/).props.children);
   expect(rowLabels).toEqual(['F', 'E', 'D', 'C', 'B']);
 });
 
 test('a recent event shows how long ago it occurred', async () => {
-  const { user, advanceTime } = await renderActiveCall({ buttons });
-  await user.press(getButton('Intubation'));
+  const { advanceTime } = await renderActiveCall({ buttons });
+  await pressControl('Intubation');
 
   await advanceTime(125000);
 
   expect(getRecentRows()[0]).toHaveTextContent(/2 min ago/);
 });
 
-test('a blank layout points to Layouts', async () => {
+test('a blank layout shows the empty state', async () => {
   await renderActiveCall();
 
   expect(screen.getByText('Add your first button in Layouts.')).toBeVisible();
@@ -117,9 +117,9 @@ test('the grid follows a layout that is activated during the call', async () => 
 
 test('a button of the CPR category does not start the timer', async () => {
   const cprButton = { label: 'Mechanical CPR', category: 'cpr' };
-  const { user, readStoredRecords } = await renderActiveCall({ buttons: [cprButton] });
+  const { readStoredRecords } = await renderActiveCall({ buttons: [cprButton] });
 
-  await user.press(getButton('Mechanical CPR'));
+  await pressControl('Mechanical CPR');
 
   expect(await readStoredRecords()).toMatchObject([
     { events: [{ type: 'button', category: 'cpr' }], cprSession: { state: 'idle' } },
@@ -134,9 +134,9 @@ test('a tap in a full call names the event limit', async () => {
     );
     updateRecord(activeCallId, (record) => accept({ ...record, events }));
   }
-  const { user } = await renderActiveCall({ buttons, arrange });
+  await renderActiveCall({ buttons, arrange });
 
-  await user.press(getButton('Intubation'));
+  await pressControl('Intubation');
 
   expect(screen.getByText(/^Not logged: a call holds at most 1,500 events/)).toBeOnTheScreen();
 });

@@ -1,14 +1,15 @@
 import { screen } from '@testing-library/react-native';
 
+import { pressButtons, pressControl } from '../../../../dev/testing/controls';
 import { advanceTime } from '../../../../dev/testing/renderApp';
 import { renderRunningCpr } from './renderCpr';
 
 /** Opens the timeline of a call with a start, a shock and one cycleEnd, 40 s into 30 s cycles. */
 async function renderTimeline() {
   const panel = await renderRunningCpr({ settings: { cycleSeconds: 30 } });
-  await panel.pressControl('Shock');
+  await pressControl('Shock');
   await panel.advanceToSecond(40);
-  await panel.pressControl('Timeline');
+  await pressControl('Timeline');
   await advanceTime(1000);
   const readEvent = async (action) =>
     (await panel.readStoredEvents()).find((event) => event.action === action);
@@ -17,12 +18,12 @@ async function renderTimeline() {
 
 async function renderAddSheet() {
   const timeline = await renderTimeline();
-  for (const name of ['Add event', 'CPR event']) await timeline.pressControl(name);
+  await pressButtons('Add event', 'CPR event');
   return timeline;
 }
 
 test('typed joules are saved on a shock', async () => {
-  const { user, pressControl, readEvent } = await renderTimeline();
+  const { user, readEvent } = await renderTimeline();
   await pressControl(/^Edit Shock/);
 
   await user.type(screen.getByLabelText('Joules'), '70 J');
@@ -31,8 +32,8 @@ test('typed joules are saved on a shock', async () => {
   expect(await readEvent('shock')).toMatchObject({ joules: 70, cycleNumber: 1 });
 });
 
-test('invalid joules are refused and stay in the input', async () => {
-  const { user, pressControl } = await renderTimeline();
+test('invalid joules are rejected and stay in the input', async () => {
+  const { user } = await renderTimeline();
   await pressControl(/^Edit Shock/);
 
   await user.type(screen.getByLabelText('Joules'), '2.5');
@@ -43,7 +44,7 @@ test('invalid joules are refused and stay in the input', async () => {
 });
 
 test('a cycleEnd has no time input', async () => {
-  const { pressControl } = await renderTimeline();
+  await renderTimeline();
 
   await pressControl(/^Edit Cycle ended/);
 
@@ -52,7 +53,7 @@ test('a cycleEnd has no time input', async () => {
 });
 
 test('a note on a cycleEnd keeps it documented', async () => {
-  const { user, pressControl, readEvent } = await renderTimeline();
+  const { user, readEvent } = await renderTimeline();
   await pressControl(/^Documented: Cycle ended/, 'checkbox');
   await pressControl(/^Edit Cycle ended/);
 
@@ -63,16 +64,16 @@ test('a note on a cycleEnd keeps it documented', async () => {
 });
 
 test('a ROSC added before a cycleEnd removes that cycleEnd', async () => {
-  const { pressControl, readStoredActions } = await renderAddSheet();
+  const { readStoredActions } = await renderAddSheet();
   await pressControl('ROSC', 'radio');
 
-  for (const name of ['−10 s', '−10 s', 'Save']) await pressControl(name);
+  await pressButtons('−10 s', '−10 s', 'Save');
 
   expect(await readStoredActions()).toEqual(['start', 'shock', 'rosc']);
 });
 
 test('an added event needs an action', async () => {
-  const { pressControl } = await renderAddSheet();
+  await renderAddSheet();
 
   await pressControl('Save');
 
@@ -80,7 +81,7 @@ test('an added event needs an action', async () => {
 });
 
 test('an added rhythm needs a value', async () => {
-  const { pressControl } = await renderAddSheet();
+  await renderAddSheet();
   await pressControl('Rhythm', 'radio');
 
   await pressControl('Save');

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { getButton, pressControl } from '../../../../dev/testing/controls';
 import { advanceTime, renderApp } from '../../../../dev/testing/renderApp';
 import { getTimer, renderCprPanel, renderRunningCpr } from './renderCpr';
 
@@ -7,9 +8,9 @@ describe('acceptance check 7: Pulse check then ROSC', () => {
   async function renderAfterRosc() {
     const panel = await renderRunningCpr();
     await panel.advanceToSecond(50);
-    await panel.pressControl('Pulse check');
+    await pressControl('Pulse check');
     await panel.advanceToSecond(58);
-    await panel.pressControl('ROSC');
+    await pressControl('ROSC');
     await panel.advanceToSecond(301);
     return panel;
   }
@@ -20,35 +21,40 @@ describe('acceptance check 7: Pulse check then ROSC', () => {
     expect(getTimer('Total CPR time 00:50')).toBeOnTheScreen();
   });
 
-  test('stores the state rosc and shows the time since', async () => {
+  test('stores the state rosc', async () => {
     const { readStoredRecords } = await renderAfterRosc();
 
     expect(await readStoredRecords()).toMatchObject([{ cprSession: { state: 'rosc' } }]);
+  });
+
+  test('shows the time since ROSC', async () => {
+    await renderAfterRosc();
+
     expect(getTimer('Time since ROSC 04:02')).toBeOnTheScreen();
   });
 
   test('lists both events in the timeline', async () => {
-    const { pressControl } = await renderAfterRosc();
+    await renderAfterRosc();
 
     await pressControl('Timeline');
 
-    expect(screen.getByRole('button', { name: /^Edit Pulse check/ })).toBeOnTheScreen();
-    expect(screen.getByRole('button', { name: /^Edit ROSC/ })).toBeOnTheScreen();
+    expect(getButton(/^Edit Pulse check/)).toBeOnTheScreen();
+    expect(getButton(/^Edit ROSC/)).toBeOnTheScreen();
   });
 });
 
 describe('tap budget', () => {
   test('Home to running CPR is 1 tap', async () => {
-    const { user } = await renderApp();
+    await renderApp();
 
-    await user.press(screen.getByRole('button', { name: /^Cardiac arrest/ }));
+    await pressControl(/^Cardiac arrest/);
 
     await advanceTime(5000);
     expect(getTimer('Cycle time left 1:55')).toBeOnTheScreen();
   });
 
   test('a shock is 1 tap', async () => {
-    const { pressControl, readStoredEvents } = await renderRunningCpr();
+    const { readStoredEvents } = await renderRunningCpr();
 
     await pressControl('Shock');
 
@@ -56,7 +62,7 @@ describe('tap budget', () => {
   });
 
   test('a shock with joules is 2 taps', async () => {
-    const { pressControl, readStoredEvents } = await renderRunningCpr();
+    const { readStoredEvents } = await renderRunningCpr();
 
     await pressControl('Shock');
     await pressControl('200 J', 'radio');
@@ -65,7 +71,7 @@ describe('tap budget', () => {
   });
 
   test('pulse check, rhythm, shock with joules and resume are 5 taps', async () => {
-    const { pressControl, readStoredEvents } = await renderRunningCpr();
+    const { readStoredEvents } = await renderRunningCpr();
 
     await pressControl('Pulse check');
     await pressControl('VF');
@@ -82,15 +88,20 @@ describe('tap budget', () => {
   });
 });
 
-test('the idle panel shows the cycle length and does not offer Stop', async () => {
+test('the idle panel shows the cycle length', async () => {
   await renderCprPanel({ settings: { cycleSeconds: 90 } });
 
   expect(getTimer('Cycle time left 1:30')).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: 'Stop CPR' })).toBeDisabled();
+});
+
+test('the idle panel disables Stop CPR', async () => {
+  await renderCprPanel({ settings: { cycleSeconds: 90 } });
+
+  expect(getButton('Stop CPR')).toBeDisabled();
 });
 
 test('a double tap on Start does not pause', async () => {
-  const { pressControl, readStoredActions } = await renderCprPanel();
+  const { readStoredActions } = await renderCprPanel();
 
   await pressControl('Start CPR');
   await pressControl('Pause CPR');
@@ -99,7 +110,7 @@ test('a double tap on Start does not pause', async () => {
 });
 
 test('a pause counts upward', async () => {
-  const { pressControl } = await renderRunningCpr();
+  await renderRunningCpr();
 
   await pressControl('Pause CPR');
   await advanceTime(12_000);
@@ -108,7 +119,7 @@ test('a pause counts upward', async () => {
 });
 
 test('undoing a pause restores the uninterrupted countdown', async () => {
-  const { pressControl, advanceToSecond } = await renderRunningCpr();
+  const { advanceToSecond } = await renderRunningCpr();
   await pressControl('Pause CPR');
   await advanceToSecond(4);
 
@@ -118,7 +129,7 @@ test('undoing a pause restores the uninterrupted countdown', async () => {
 });
 
 test('Stop CPR is logged at the tap that opened its confirmation', async () => {
-  const { pressControl, advanceToSecond } = await renderRunningCpr();
+  const { advanceToSecond } = await renderRunningCpr();
   await advanceToSecond(117);
   await pressControl('Stop CPR');
   await advanceToSecond(123);
@@ -129,8 +140,8 @@ test('Stop CPR is logged at the tap that opened its confirmation', async () => {
   expect(getTimer('Total CPR time 01:57')).toBeOnTheScreen();
 });
 
-test('cancelling Stop CPR logs nothing', async () => {
-  const { pressControl, readStoredActions } = await renderRunningCpr();
+test('canceling Stop CPR logs nothing', async () => {
+  const { readStoredActions } = await renderRunningCpr();
   await pressControl('Stop CPR');
 
   await pressControl('Cancel');
@@ -139,7 +150,7 @@ test('cancelling Stop CPR logs nothing', async () => {
 });
 
 test('the rhythm picker logs at the tap that opened it', async () => {
-  const { pressControl, advanceToSecond, readStoredEvents, startMs } = await renderRunningCpr();
+  const { advanceToSecond, readStoredEvents, startMs } = await renderRunningCpr();
   await pressControl('Rhythm');
   await advanceToSecond(8);
 
@@ -150,17 +161,17 @@ test('the rhythm picker logs at the tap that opened it', async () => {
 });
 
 test('the strip on the Events tab shows the countdown and opens the panel', async () => {
-  const { pressControl, advanceToSecond } = await renderRunningCpr();
+  const { advanceToSecond } = await renderRunningCpr();
   await pressControl('Events', 'tab');
   await advanceToSecond(36);
 
   await pressControl('CPR · Cycle 1, Cycle time left 1:24');
 
-  expect(screen.getByRole('button', { name: 'Pause CPR' })).toBeOnTheScreen();
+  expect(getButton('Pause CPR')).toBeOnTheScreen();
 });
 
 test.each(['Back', 'Timeline'])('the countdown stays visible after %s', async (controlName) => {
-  const { pressControl, advanceToSecond } = await renderRunningCpr();
+  const { advanceToSecond } = await renderRunningCpr();
 
   await pressControl(controlName);
   await advanceToSecond(36);

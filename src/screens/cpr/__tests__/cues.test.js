@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { advanceTime } from '../../../../dev/testing/renderApp';
+import { pressControl } from '../../../../dev/testing/controls';
 import { getTimer, renderRunningCpr } from './renderCpr';
 
 describe('acceptance check 5: 120 s after the start of a 120 s cycle', () => {
@@ -47,7 +47,7 @@ describe('cues', () => {
     [20, '10 s left in cycle 1'],
     [30, 'Cycle 1 ended'],
   ])('at %i s "%s" is visible over an open sheet', async (seconds, text) => {
-    const { pressControl, advanceToSecond } = await renderShortCycle();
+    const { advanceToSecond } = await renderShortCycle();
     await pressControl('Free text');
 
     await advanceToSecond(seconds);
@@ -55,7 +55,7 @@ describe('cues', () => {
     expect(screen.getByRole('alert', { name: text })).toBeOnTheScreen();
   });
 
-  test('the visible cue disappears by itself', async () => {
+  test('the visible cue is removed after its duration', async () => {
     const { advanceToSecond } = await renderShortCycle();
 
     await advanceToSecond(34);
@@ -64,7 +64,7 @@ describe('cues', () => {
   });
 
   test('each plays once on Home', async () => {
-    const { pressControl, advanceToSecond, services } = await renderShortCycle();
+    const { advanceToSecond, services } = await renderShortCycle();
     await pressControl('Back');
 
     await advanceToSecond(40);
@@ -82,7 +82,7 @@ describe('cues', () => {
   });
 
   test('they continue behind the save error', async () => {
-    const { pressControl, advanceToSecond, services } = await renderShortCycle();
+    const { advanceToSecond, services } = await renderShortCycle();
     services.storage.setWritesFailing(true);
     await pressControl('Shock');
 
@@ -100,57 +100,5 @@ describe('cues', () => {
     await advanceToSecond(30);
 
     expect(await readStoredActions()).toEqual(['start', 'cycleEnd']);
-  });
-});
-
-describe('the metronome', () => {
-  const renderWithMetronome = (settings) =>
-    renderRunningCpr({ settings: { metronomeOn: true, ...settings } });
-
-  test('plays at the set rate once switched on', async () => {
-    const { pressControl, services } = await renderRunningCpr({ settings: { metronomeBpm: 104 } });
-
-    await pressControl('Metronome', 'switch');
-
-    expect(services.audio.metronomeBpm).toBe(104);
-  });
-
-  test.each(['Pause CPR', 'Pulse check', 'ROSC'])('stops on %s', async (controlName) => {
-    const { pressControl, services } = await renderWithMetronome();
-
-    await pressControl(controlName);
-
-    expect(services.audio.metronomeBpm).toBeNull();
-  });
-
-  test('stops when the call ends', async () => {
-    const { pressControl, services } = await renderWithMetronome();
-
-    for (const name of ['End call', 'End call']) await pressControl(name);
-
-    expect(services.audio.metronomeBpm).toBeNull();
-  });
-
-  test('stops in the background', async () => {
-    const { setIsActive, services } = await renderWithMetronome();
-
-    await setIsActive(false);
-
-    expect(services.audio.metronomeBpm).toBeNull();
-  });
-
-  test('is silent with sound off', async () => {
-    const { services } = await renderWithMetronome({ soundOn: false });
-
-    expect(services.audio.metronomeBpm).toBeNull();
-  });
-
-  test('restarts within a second of an interruption', async () => {
-    const { services } = await renderWithMetronome();
-    services.audio.metronomeBpm = null;
-
-    await advanceTime(1000);
-
-    expect(services.audio.metronomeBpm).toBe(110);
   });
 });

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { getButton, pressButtons, pressControl } from '../../../../dev/testing/controls';
 import { advanceTime } from '../../../../dev/testing/renderApp';
 import { createMedicationDraft } from '../../../domain/medications/drafts';
 import { getTimer, renderRunningCpr } from './renderCpr';
@@ -8,7 +9,7 @@ const EPINEPHRINE = { name: 'Epinephrine', defaultUnit: 'mg' };
 
 async function renderAfterArrestDose() {
   const panel = await renderRunningCpr({ drugs: [EPINEPHRINE] });
-  for (const name of ['Epinephrine', '1', /^Log /]) await panel.pressControl(name);
+  await pressButtons('Epinephrine', '1', /^Log /);
   await advanceTime(1000);
   return panel;
 }
@@ -25,7 +26,7 @@ function renderAfterPushDose() {
 }
 
 test('tap budget: repeating epinephrine is 1 tap', async () => {
-  const { pressControl, readStoredEvents } = await renderAfterArrestDose();
+  const { readStoredEvents } = await renderAfterArrestDose();
 
   await pressControl('Repeat Epinephrine 1 mg');
 
@@ -42,24 +43,24 @@ test('the time since epinephrine counts from the tap that opened the sheet', asy
 });
 
 test('the arrest dose cannot be repeated after ROSC', async () => {
-  const { pressControl } = await renderAfterArrestDose();
+  await renderAfterArrestDose();
 
   await pressControl('ROSC');
 
-  expect(screen.getByRole('button', { name: /^Repeat/ })).toBeDisabled();
+  expect(getButton(/^Repeat/)).toBeDisabled();
 });
 
 test('with only Norepinephrine in the list, Epinephrine does not select it', async () => {
-  const { pressControl } = await renderRunningCpr({ drugs: [{ name: 'Norepinephrine' }] });
+  await renderRunningCpr({ drugs: [{ name: 'Norepinephrine' }] });
 
   await pressControl('Epinephrine');
 
-  expect(screen.getByRole('button', { name: 'Add Epinephrine' })).toBeOnTheScreen();
+  expect(getButton('Add Epinephrine')).toBeOnTheScreen();
   expect(screen.queryByLabelText('Amount')).not.toBeOnTheScreen();
 });
 
 test('a 20 mcg push dose does not prefill the arrest dose', async () => {
-  const { pressControl } = await renderAfterPushDose();
+  await renderAfterPushDose();
 
   await pressControl('Epinephrine');
 
@@ -69,15 +70,15 @@ test('a 20 mcg push dose does not prefill the arrest dose', async () => {
 test('a push dose cannot be repeated during the arrest', async () => {
   await renderAfterPushDose();
 
-  expect(screen.getByRole('button', { name: /^Repeat/ })).toBeDisabled();
+  expect(getButton(/^Repeat/)).toBeDisabled();
 });
 
 test('a push dose is not offered for repeat after ROSC', async () => {
-  const { pressControl } = await renderAfterPushDose();
+  await renderAfterPushDose();
 
   await pressControl('ROSC');
 
-  expect(screen.getByRole('button', { name: 'Repeat During CPR only' })).toBeDisabled();
+  expect(getButton('Repeat During CPR only')).toBeDisabled();
 });
 
 test('a push dose does not start the time since epinephrine', async () => {

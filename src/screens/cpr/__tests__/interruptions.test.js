@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { pressButtons, pressControl } from '../../../../dev/testing/controls';
 import { advanceTime } from '../../../../dev/testing/renderApp';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../../domain/time';
 import { getTimer, renderRunningCpr, skipTime } from './renderCpr';
@@ -7,9 +8,9 @@ import { getTimer, renderRunningCpr, skipTime } from './renderCpr';
 describe('acceptance check 6: after 3 min in the background', () => {
   async function renderAfterBackground() {
     const panel = await renderRunningCpr();
-    await panel.setIsActive(false);
+    await panel.setAppActive(false);
     skipTime(3 * MINUTE_MS);
-    await panel.setIsActive(true);
+    await panel.setAppActive(true);
     return panel;
   }
 
@@ -45,13 +46,21 @@ describe('acceptance check 6: after 3 min in the background', () => {
   });
 });
 
-test('after a kill the timer and the missed cycles are restored', async () => {
-  const { restartApp, pressControl, readStoredActions } = await renderRunningCpr();
+test('a restart restores the countdown', async () => {
+  const { restartApp } = await renderRunningCpr();
 
   await restartApp({ downtimeMs: 499_000 });
   await pressControl('CPR', 'tab');
 
   expect(getTimer('Cycle time left 1:40')).toBeOnTheScreen();
+});
+
+test('a restart stores the missed cycleEnd events', async () => {
+  const { restartApp, readStoredActions } = await renderRunningCpr();
+
+  await restartApp({ downtimeMs: 499_000 });
+  await pressControl('CPR', 'tab');
+
   expect(await readStoredActions()).toEqual(['start', ...Array(4).fill('cycleEnd')]);
 });
 
@@ -64,15 +73,20 @@ async function renderWithClockShift(shiftMs) {
 }
 
 describe('with the device clock set back an hour', () => {
-  test('the timer holds at the last boundary and the panel says why', async () => {
+  test('the timer stays at the last cycle boundary', async () => {
     await renderWithClockShift(-HOUR_MS);
 
     expect(getTimer('Total CPR time 02:00')).toBeOnTheScreen();
+  });
+
+  test('the panel shows a warning', async () => {
+    await renderWithClockShift(-HOUR_MS);
+
     expect(screen.getByText(/The device clock moved back/)).toBeOnTheScreen();
   });
 
   test('ROSC takes effect and the completed cycle is kept', async () => {
-    const { pressControl, readStoredActions } = await renderWithClockShift(-HOUR_MS);
+    const { readStoredActions } = await renderWithClockShift(-HOUR_MS);
 
     await pressControl('ROSC');
 
@@ -81,15 +95,15 @@ describe('with the device clock set back an hour', () => {
   });
 
   test('ending the call keeps the completed cycle', async () => {
-    const { pressControl, readStoredActions } = await renderWithClockShift(-HOUR_MS);
+    const { readStoredActions } = await renderWithClockShift(-HOUR_MS);
 
-    for (const name of ['End call', 'End call']) await pressControl(name);
+    await pressButtons('End call', 'End call');
 
     expect(await readStoredActions()).toEqual(['start', 'cycleEnd']);
   });
 
-  test('a shock still takes its joules', async () => {
-    const { pressControl, readStoredEvents } = await renderWithClockShift(-HOUR_MS);
+  test('a shock still accepts joules', async () => {
+    const { readStoredEvents } = await renderWithClockShift(-HOUR_MS);
 
     await pressControl('Shock');
     await pressControl('200 J', 'radio');
@@ -101,10 +115,15 @@ describe('with the device clock set back an hour', () => {
 describe('with the device clock set forward a year', () => {
   const YEAR_MS = 365 * DAY_MS;
 
-  test('the countdown continues and 120 cycleEnd events are stored', async () => {
-    const { readStoredActions } = await renderWithClockShift(YEAR_MS);
+  test('the countdown continues', async () => {
+    await renderWithClockShift(YEAR_MS);
 
     expect(getTimer('Cycle time left 1:49')).toBeOnTheScreen();
+  });
+
+  test('only 120 cycleEnd events are stored', async () => {
+    const { readStoredActions } = await renderWithClockShift(YEAR_MS);
+
     expect(await readStoredActions()).toEqual(['start', ...Array(120).fill('cycleEnd')]);
   });
 

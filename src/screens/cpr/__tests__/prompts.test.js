@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { getButton, pressButtons, pressControl } from '../../../../dev/testing/controls';
 import { advanceTime } from '../../../../dev/testing/renderApp';
 import { HOUR_MS } from '../../../domain/time';
 import { getTimer, renderRunningCpr, skipTime } from './renderCpr';
@@ -7,14 +8,14 @@ import { getTimer, renderRunningCpr, skipTime } from './renderCpr';
 describe('after a shock', () => {
   async function renderAfterShock() {
     const panel = await renderRunningCpr();
-    await panel.pressControl('Shock');
+    await pressControl('Shock');
     const readShocks = async () =>
       (await panel.readStoredEvents()).filter((event) => event.action === 'shock');
     return { ...panel, readShocks };
   }
 
   test('choosing joules keeps the time of the shock', async () => {
-    const { pressControl, readShocks } = await renderAfterShock();
+    const { readShocks } = await renderAfterShock();
     const [shock] = await readShocks();
     await advanceTime(8000);
 
@@ -24,7 +25,7 @@ describe('after a shock', () => {
   });
 
   test('a second choice corrects the first', async () => {
-    const { pressControl, readShocks } = await renderAfterShock();
+    const { readShocks } = await renderAfterShock();
     await pressControl('150 J', 'radio');
 
     await pressControl('200 J', 'radio');
@@ -33,7 +34,7 @@ describe('after a shock', () => {
   });
 
   test('the next shock does not copy the joules', async () => {
-    const { pressControl, readShocks } = await renderAfterShock();
+    const { readShocks } = await renderAfterShock();
     await pressControl('200 J', 'radio');
 
     await pressControl('Shock Last 200 J');
@@ -42,19 +43,19 @@ describe('after a shock', () => {
   });
 
   test('another energy is entered on the keypad', async () => {
-    const { pressControl, readShocks } = await renderAfterShock();
+    const { readShocks } = await renderAfterShock();
     await pressControl('Other…', 'radio');
 
-    for (const name of ['4', '0', 'Save']) await pressControl(name);
+    await pressButtons('4', '0', 'Save');
 
     expect(await readShocks()).toMatchObject([{ joules: 40 }]);
   });
 
-  test('an energy of 0 is refused with the valid range', async () => {
-    const { pressControl } = await renderAfterShock();
+  test('an energy of 0 is rejected with the valid range', async () => {
+    await renderAfterShock();
     await pressControl('Other…', 'radio');
 
-    for (const name of ['0', 'Save']) await pressControl(name);
+    await pressButtons('0', 'Save');
 
     expect(screen.getByText('The value must be between 1 and 999.')).toBeOnTheScreen();
   });
@@ -69,9 +70,9 @@ describe('after a shock', () => {
 });
 
 test('the joules are still offered after compressions resume', async () => {
-  const { pressControl } = await renderRunningCpr();
+  await renderRunningCpr();
 
-  for (const name of ['Pause CPR', 'Shock']) await pressControl(name);
+  await pressButtons('Pause CPR', 'Shock');
   await advanceTime(2000);
   await pressControl('Resume CPR');
 
@@ -79,7 +80,7 @@ test('the joules are still offered after compressions resume', async () => {
 });
 
 test('a chosen rhythm replaces the rhythm row with the episode line', async () => {
-  const { pressControl } = await renderRunningCpr();
+  await renderRunningCpr();
   await pressControl('Pulse check');
 
   await pressControl('PEA');
@@ -97,15 +98,20 @@ describe('after 60 minutes with no entry', () => {
     return panel;
   }
 
-  test('the panel asks whether CPR is still running and keeps its controls', async () => {
+  test('the panel asks whether CPR is still running', async () => {
     await renderAfterOneHour();
 
     expect(screen.getByText(QUESTION)).toBeOnTheScreen();
-    expect(screen.getByRole('button', { name: 'Shock' })).toBeEnabled();
+  });
+
+  test('the controls stay enabled', async () => {
+    await renderAfterOneHour();
+
+    expect(getButton('Shock')).toBeEnabled();
   });
 
   test('Yes dismisses the question', async () => {
-    const { pressControl } = await renderAfterOneHour();
+    await renderAfterOneHour();
 
     await pressControl('Yes');
 
@@ -113,11 +119,11 @@ describe('after 60 minutes with no entry', () => {
   });
 
   test('No ends CPR at an earlier time', async () => {
-    const { pressControl } = await renderAfterOneHour();
+    await renderAfterOneHour();
     await pressControl('No');
     await pressControl('ROSC', 'radio');
 
-    for (const name of [/5 min/, 'Save']) await pressControl(name);
+    await pressButtons(/5 min/, 'Save');
 
     expect(getTimer('Total CPR time 55:10')).toBeOnTheScreen();
   });

@@ -1,17 +1,15 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
+import { pressControl } from '../../../../dev/testing/controls';
 import { advanceTime, renderActiveCall } from '../../../../dev/testing/renderApp';
 
 /** Opens the CPR tab of an active call. Options go to renderApp. */
 export async function renderCprPanel(options) {
   const app = await renderActiveCall(options);
-  const pressControl = (name, role = 'button') => app.user.press(screen.getByRole(role, { name }));
   await pressControl('CPR', 'tab');
 
   return {
     ...app,
-    pressControl,
-    setIsActive: (isActive) => act(async () => app.services.appState.setIsActive(isActive)),
     readStoredActions: async () => (await app.readStoredEvents()).map((event) => event.action),
   };
 }
@@ -20,7 +18,7 @@ export async function renderCprPanel(options) {
 export async function renderRunningCpr(options) {
   const panel = await renderCprPanel(options);
   const startMs = Date.now();
-  await panel.pressControl('Start CPR');
+  await pressControl('Start CPR');
   const advanceToSecond = (seconds) => advanceTime(startMs + seconds * 1000 - Date.now());
   await advanceToSecond(1);
   return { ...panel, startMs, advanceToSecond };

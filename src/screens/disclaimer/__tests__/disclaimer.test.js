@@ -1,12 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
+import { getButton, pressControl, queryButton } from '../../../../dev/testing/controls';
 import { renderApp } from '../../../../dev/testing/renderApp';
-
-const getButton = (name) => screen.getByRole('button', { name });
 
 async function acceptDisclaimer() {
   const app = await renderApp({ isFirstRun: true });
-  await app.user.press(getButton('I understand'));
+  await pressControl('I understand');
   return app;
 }
 
@@ -15,7 +14,7 @@ test('acceptance check 1: a fresh install shows the disclaimer instead of Home',
 
   expect(screen.getByText(/does not replace your official patient care/)).toBeOnTheScreen();
   expect(screen.getByText(/Do not enter patient-identifiable information/)).toBeOnTheScreen();
-  expect(screen.queryByRole('button', { name: /^Start call/ })).toBeNull();
+  expect(queryButton(/^Start call/)).toBeNull();
 });
 
 test('acceptance check 1: Home shows its empty state after the disclaimer', async () => {
@@ -25,9 +24,9 @@ test('acceptance check 1: Home shows its empty state after the disclaimer', asyn
 });
 
 test('acceptance check 1: History is empty after the disclaimer', async () => {
-  const { user } = await acceptDisclaimer();
+  await acceptDisclaimer();
 
-  await user.press(getButton('History'));
+  await pressControl('History');
 
   expect(screen.getByRole('heading', { name: 'No calls yet' })).toBeOnTheScreen();
 });
@@ -54,9 +53,9 @@ test('notification permission is requested when the disclaimer is accepted', asy
 
 test('notification permission is not requested during a call', async () => {
   const settings = { disclaimerAcceptedAt: null };
-  const { user, services } = await renderApp({ settings, hasActiveCall: true });
+  const { services } = await renderApp({ settings, hasActiveCall: true });
 
-  await user.press(getButton('I understand'));
+  await pressControl('I understand');
 
   expect(services.notifications.promptCount).toBe(0);
 });

@@ -1,15 +1,18 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
+import {
+  getButton,
+  getTexts,
+  pressControl,
+  runAccessibilityAction,
+} from '../../../../dev/testing/controls';
 import { renderApp } from '../../../../dev/testing/renderApp';
+import { createCallLabels, seedCalls } from '../../../../dev/testing/seedCalls';
 import { DAY_MS } from '../../../domain/time';
 import { getCallKey, METADATA_KEY } from '../../../storage/keys';
-import { createCallLabels, seedCalls } from './seedCalls';
-
-const getButton = (name) => screen.getByRole('button', { name });
-const getTexts = (pattern) => screen.queryAllByText(pattern).map((text) => text.props.children);
 
 async function openHistory(app) {
-  await app.user.press(getButton('History'));
+  await pressControl('History');
   await app.advanceTime(1000);
   return app;
 }
@@ -19,7 +22,7 @@ async function renderHistory(calls) {
 }
 
 function requestDeletion(name) {
-  fireEvent(getButton(name), 'accessibilityAction', { nativeEvent: { actionName: 'delete' } });
+  runAccessibilityAction(name, 'delete');
 }
 
 test('lists calls newest first under their months', async () => {
@@ -73,7 +76,7 @@ describe('with 500 calls', () => {
     await openHistory(app);
     app.services.storage.setReadsFailing(false);
 
-    await app.user.press(getButton('Retry'));
+    await pressControl('Retry');
 
     expect(await screen.findByText('500 calls')).toBeOnTheScreen();
   });
@@ -93,9 +96,9 @@ describe('a search without a match', () => {
   });
 
   test('is cleared by "Show all calls"', async () => {
-    const { user } = await searchForPattern();
+    await searchForPattern();
 
-    await user.press(getButton('Show all calls'));
+    await pressControl('Show all calls');
 
     expect(getButton(/^Trauma/)).toBeOnTheScreen();
   });
@@ -103,20 +106,20 @@ describe('a search without a match', () => {
 
 describe('the delete action', () => {
   test('removes only the confirmed call', async () => {
-    const { user, readStoredRecords } = await renderHistory(['Flight 1', 'Flight 2']);
+    const { readStoredRecords } = await renderHistory(['Flight 1', 'Flight 2']);
     requestDeletion(/^Flight 1/);
 
-    await user.press(getButton('Delete call'));
+    await pressControl('Delete call');
 
     expect(getTexts(/^Flight/)).toEqual(['Flight 2']);
     expect(await readStoredRecords()).toMatchObject([{ call: { label: 'Flight 2' } }]);
   });
 
   test('keeps the call on Cancel', async () => {
-    const { user, readStoredRecords } = await renderHistory(['Trauma']);
+    const { readStoredRecords } = await renderHistory(['Trauma']);
     requestDeletion(/^Trauma/);
 
-    await user.press(getButton('Cancel'));
+    await pressControl('Cancel');
 
     expect(await readStoredRecords()).toHaveLength(1);
   });
@@ -131,7 +134,7 @@ describe('the delete action', () => {
 
   test('is not offered for the active call', async () => {
     const app = await renderApp({ hasActiveCall: true });
-    await app.user.press(getButton('Back'));
+    await pressControl('Back');
 
     await openHistory(app);
 
@@ -163,10 +166,10 @@ describe('an unreadable call', () => {
   });
 
   test('can be deleted', async () => {
-    const { user, readStoredRecords } = await renderWithCorruptCall();
+    const { readStoredRecords } = await renderWithCorruptCall();
     requestDeletion(/^Unreadable call/);
 
-    await user.press(getButton('Delete call'));
+    await pressControl('Delete call');
 
     expect(await readStoredRecords()).toMatchObject([{ call: { label: 'Flight 2' } }]);
   });

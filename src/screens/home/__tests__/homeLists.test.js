@@ -1,10 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
+import { getButton, getTexts, pressControl } from '../../../../dev/testing/controls';
 import { renderApp } from '../../../../dev/testing/renderApp';
+import { createCallLabels, seedCalls } from '../../../../dev/testing/seedCalls';
 import { DAY_MS, MINUTE_MS } from '../../../domain/time';
-import { createCallLabels, seedCalls } from '../../history/__tests__/seedCalls';
-
-const getButton = (name) => screen.getByRole('button', { name });
 
 function renderWithoutPermission({ canAskAgain }) {
   return renderApp({
@@ -19,7 +18,7 @@ describe('recent calls', () => {
   test('lists the five latest calls, newest first', async () => {
     await renderApp({ arrange: seedCalls(createCallLabels(7)) });
 
-    const labels = screen.getAllByText(/^Flight/).map((text) => text.props.children);
+    const labels = getTexts(/^Flight/);
 
     expect(labels).toEqual(['Flight 7', 'Flight 6', 'Flight 5', 'Flight 4', 'Flight 3']);
   });
@@ -45,9 +44,9 @@ describe('recent calls', () => {
   });
 
   test('a row opens Call Review', async () => {
-    const { user } = await renderApp({ arrange: seedCalls([call]) });
+    await renderApp({ arrange: seedCalls([call]) });
 
-    await user.press(getButton(/^Trauma/));
+    await pressControl(/^Trauma/);
 
     expect(await screen.findAllByRole('checkbox', { name: /^Documented/ })).toHaveLength(4);
   });
@@ -66,25 +65,25 @@ describe('setup list', () => {
     [/^Add your buttons/, 'My layout'],
     [/^Add your medications/, 'Medication list'],
   ])('%p opens %p', async (name, expectedHeading) => {
-    const { user } = await renderApp();
+    await renderApp();
 
-    await user.press(getButton(name));
+    await pressControl(name);
 
     expect(screen.getByRole('heading', { name: expectedHeading })).toBeOnTheScreen();
   });
 
   test('"Allow CPR alerts" is removed once permission is granted', async () => {
-    const { user } = await renderWithoutPermission({ canAskAgain: true });
+    await renderWithoutPermission({ canAskAgain: true });
 
-    await user.press(getButton(/^Allow CPR alerts/));
+    await pressControl(/^Allow CPR alerts/);
 
     expect(screen.queryByText('Allow CPR alerts')).toBeNull();
   });
 
   test('"Allow CPR alerts" opens system settings when the prompt is unavailable', async () => {
-    const { user, services } = await renderWithoutPermission({ canAskAgain: false });
+    const { services } = await renderWithoutPermission({ canAskAgain: false });
 
-    await user.press(getButton(/^Allow CPR alerts/));
+    await pressControl(/^Allow CPR alerts/);
 
     expect(services.notifications.openSettingsCount).toBe(1);
   });

@@ -1,13 +1,12 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { getButton, pressControl } from '../../../../dev/testing/controls';
 import { renderActiveCall, renderApp, TEST_START_TIME } from '../../../../dev/testing/renderApp';
-
-const getButton = (name) => screen.getByRole('button', { name });
 
 async function renderHomeDuringCall() {
   const app = await renderActiveCall({ buttons: ['Intubation'] });
-  await app.user.press(getButton('Intubation'));
-  await app.user.press(getButton('Back'));
+  await pressControl('Intubation');
+  await pressControl('Back');
   await app.advanceTime(1000);
   return app;
 }
@@ -20,9 +19,9 @@ function pressTwice(button) {
 }
 
 test('Start call stores a call that starts at touch-down', async () => {
-  const { user, readStoredRecords } = await renderApp();
+  const { readStoredRecords } = await renderApp();
 
-  await user.press(getButton(/^Start call/));
+  await pressControl(/^Start call/);
 
   expect(await readStoredRecords()).toMatchObject([
     { call: { status: 'active', startedAt: TEST_START_TIME } },
@@ -45,9 +44,9 @@ test('a double tap on Start call does not ask to end the new call', async () => 
 
 describe('Cardiac arrest', () => {
   test('starts a call and CPR at touch-down, with the configured cycle length', async () => {
-    const { user, readStoredRecords } = await renderApp({ settings: { cycleSeconds: 90 } });
+    const { readStoredRecords } = await renderApp({ settings: { cycleSeconds: 90 } });
 
-    await user.press(getButton(/^Cardiac arrest/));
+    await pressControl(/^Cardiac arrest/);
 
     expect(await readStoredRecords()).toMatchObject([
       {
@@ -59,9 +58,9 @@ describe('Cardiac arrest', () => {
   });
 
   test('opens the CPR tab', async () => {
-    const { user } = await renderApp();
+    await renderApp();
 
-    await user.press(getButton(/^Cardiac arrest/));
+    await pressControl(/^Cardiac arrest/);
 
     expect(screen.getByRole('tab', { name: 'CPR' })).toBeSelected();
   });
@@ -85,9 +84,9 @@ describe('during a call', () => {
   });
 
   test('the banner returns to the call', async () => {
-    const { user } = await renderHomeDuringCall();
+    await renderHomeDuringCall();
 
-    await user.press(getButton(/^Call in progress/));
+    await pressControl(/^Call in progress/);
 
     expect(getButton('End call')).toBeOnTheScreen();
   });
@@ -99,38 +98,38 @@ describe('during a call', () => {
   });
 
   test('Start call asks "End current call?"', async () => {
-    const { user } = await renderHomeDuringCall();
+    await renderHomeDuringCall();
 
-    await user.press(getButton(/^Start call/));
+    await pressControl(/^Start call/);
 
     expect(screen.getByText('End current call?')).toBeOnTheScreen();
   });
 
   test('Cancel keeps the current call active', async () => {
-    const { user, readStoredRecords } = await renderHomeDuringCall();
-    await user.press(getButton(/^Start call/));
+    const { readStoredRecords } = await renderHomeDuringCall();
+    await pressControl(/^Start call/);
 
-    await user.press(getButton('Cancel'));
+    await pressControl('Cancel');
 
     expect(await readStoredRecords()).toMatchObject([{ call: { status: 'active' } }]);
   });
 
   test('confirming starts the new call when the current one ends', async () => {
-    const { user, advanceTime, readStoredRecords } = await renderHomeDuringCall();
-    await user.press(getButton(/^Start call/));
+    const { advanceTime, readStoredRecords } = await renderHomeDuringCall();
+    await pressControl(/^Start call/);
     await advanceTime(4000);
 
-    await user.press(getButton('End and start'));
+    await pressControl('End and start');
 
     const [ended, started] = await readStoredRecords();
     expect(started.call).toMatchObject({ status: 'active', startedAt: ended.call.endedAt });
   });
 
   test('confirming opens the new call', async () => {
-    const { user } = await renderHomeDuringCall();
-    await user.press(getButton(/^Start call/));
+    await renderHomeDuringCall();
+    await pressControl(/^Start call/);
 
-    await user.press(getButton('End and start'));
+    await pressControl('End and start');
 
     expect(screen.getByRole('tab', { name: 'Events' })).toBeSelected();
   });

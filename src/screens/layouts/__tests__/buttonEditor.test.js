@@ -1,20 +1,19 @@
 import { screen } from '@testing-library/react-native';
 
+import { pasteText, pressControl, runAccessibilityAction } from '../../../../dev/testing/controls';
 import { TONE_COLORS } from '../../../domain/colors';
 import { createButtonDraft } from '../../../domain/events';
-import { getButton, getTileLabels, renderLayoutEditor, runTileAction } from './renderLayouts';
-
-const getRadio = (name) => screen.getByRole('radio', { name });
+import { getTileLabels, renderLayoutEditor } from './renderLayouts';
 
 async function renderNewButton(options) {
   const app = await renderLayoutEditor(options);
-  await app.user.press(getButton('Add button'));
+  await pressControl('Add button');
   return app;
 }
 
 async function renderButtonEditor(label, options = { buttons: [label] }) {
   const app = await renderLayoutEditor(options);
-  runTileAction(label, 'activate');
+  runAccessibilityAction(new RegExp(`^${label},`), 'activate');
   return app;
 }
 
@@ -22,19 +21,19 @@ test('Add button appends a tile', async () => {
   const { user } = await renderNewButton({ buttons: ['Intubation'] });
 
   await user.type(screen.getByLabelText('Label'), 'IO access');
-  await user.press(getButton('Save'));
+  await pressControl('Save');
 
   expect(getTileLabels()).toEqual(['Intubation', 'IO access']);
 });
 
 test('Save stores the label, category, color and watch switch', async () => {
-  const { user, readStoredConfig } = await renderButtonEditor('Intubation');
-  await user.paste(screen.getByLabelText('Label'), 'Lift off');
-  await user.press(getRadio('Amber'));
-  await user.press(getRadio('Event'));
-  await user.press(screen.getByRole('switch', { name: 'Show on watch' }));
+  const { readStoredConfig } = await renderButtonEditor('Intubation');
+  await pasteText('Label', 'Lift off');
+  await pressControl('Amber', 'radio');
+  await pressControl('Event', 'radio');
+  await pressControl('Show on watch', 'switch');
 
-  await user.press(getButton('Save'));
+  await pressControl('Save');
 
   expect((await readStoredConfig()).buttons).toMatchObject([
     { label: 'Lift off', category: 'event', color: TONE_COLORS.amber, showOnWatch: false },
@@ -45,19 +44,19 @@ test.each([
   ['  ', 'The label cannot be blank.'],
   ['Rapid sequence intubation', 'The label is 1 character too long. The limit is 24.'],
 ])('the label %p is rejected and stays in the input', async (label, expectedMessage) => {
-  const { user } = await renderNewButton();
+  await renderNewButton();
 
-  await user.paste(screen.getByLabelText('Label'), label);
-  await user.press(getButton('Save'));
+  await pasteText('Label', label);
+  await pressControl('Save');
 
   expect(screen.getByRole('alert')).toHaveTextContent(expectedMessage);
   expect(screen.getByLabelText('Label')).toHaveProp('value', label);
 });
 
 test('the CPR category states that it does not control the timer', async () => {
-  const { user } = await renderNewButton();
+  await renderNewButton();
 
-  await user.press(getRadio('CPR'));
+  await pressControl('CPR', 'radio');
 
   expect(screen.getByText(/never starts, pauses or stops the CPR timer/)).toBeOnTheScreen();
 });
@@ -72,8 +71,8 @@ describe('Remove button', () => {
         calls.getState().endCall();
       },
     });
-    await app.user.press(getButton('Remove button'));
-    await app.user.press(getButton('Remove'));
+    await pressControl('Remove button');
+    await pressControl('Remove');
     return app;
   }
 
@@ -89,10 +88,10 @@ describe('Remove button', () => {
     expect(await readStoredEvents()).toMatchObject([{ label: 'Intubation', deleted: false }]);
   });
 
-  test('is refused for the last button', async () => {
-    const { user } = await renderButtonEditor('Intubation');
+  test('is rejected for the last button', async () => {
+    await renderButtonEditor('Intubation');
 
-    await user.press(getButton('Remove button'));
+    await pressControl('Remove button');
 
     expect(screen.getByRole('alert')).toHaveTextContent(/must keep at least one button/);
   });
@@ -102,21 +101,21 @@ describe('medication shortcut', () => {
   const drugs = [{ name: 'Fentanyl', defaultUnit: 'mcg' }, { name: 'Ketamine' }];
   const dosePreset = { amount: 50, unit: 'mcg', route: 'IV' };
 
-  async function selectDrug(user, name) {
-    await user.press(getButton(/^Medication,/));
-    await user.press(getButton(name));
+  async function selectDrug(name) {
+    await pressControl(/^Medication,/);
+    await pressControl(name);
   }
 
   test('stores the selected drug and the one-tap dose', async () => {
-    const { user, readStoredConfig } = await renderNewButton({ drugs });
-    await user.press(getRadio('Medication shortcut'));
-    await selectDrug(user, /^Fentanyl/);
-    await user.press(getButton(/^One-tap dose/));
-    await user.paste(screen.getByLabelText('Amount'), '50');
-    await user.press(getRadio('IV'));
-    await user.press(getButton('Use 50 mcg IV'));
+    const { readStoredConfig } = await renderNewButton({ drugs });
+    await pressControl('Medication shortcut', 'radio');
+    await selectDrug(/^Fentanyl/);
+    await pressControl(/^One-tap dose/);
+    await pasteText('Amount', '50');
+    await pressControl('IV', 'radio');
+    await pressControl('Use 50 mcg IV');
 
-    await user.press(getButton('Save'));
+    await pressControl('Save');
 
     const config = await readStoredConfig();
     const drugId = config.drugs[0].id;
@@ -125,22 +124,22 @@ describe('medication shortcut', () => {
 
   test('another drug does not inherit the label or the dose', async () => {
     const buttons = [{ label: 'Fentanyl', drugName: 'Fentanyl', dosePreset }];
-    const { user, readStoredConfig } = await renderButtonEditor('Fentanyl', { drugs, buttons });
+    const { readStoredConfig } = await renderButtonEditor('Fentanyl', { drugs, buttons });
 
-    await selectDrug(user, /^Ketamine/);
-    await user.press(getButton('Save'));
+    await selectDrug(/^Ketamine/);
+    await pressControl('Save');
 
     const config = await readStoredConfig();
     expect(config.buttons).toMatchObject([{ label: 'Ketamine', dosePreset: null }]);
   });
 
   test('returning from the drug picker keeps the typed label', async () => {
-    const { user } = await renderNewButton({ drugs });
-    await user.paste(screen.getByLabelText('Label'), 'Analgesia');
-    await user.press(getRadio('Medication shortcut'));
-    await user.press(getButton(/^Medication,/));
+    await renderNewButton({ drugs });
+    await pasteText('Label', 'Analgesia');
+    await pressControl('Medication shortcut', 'radio');
+    await pressControl(/^Medication,/);
 
-    await user.press(getButton('Back'));
+    await pressControl('Back');
 
     expect(screen.getByLabelText('Label')).toHaveDisplayValue('Analgesia');
   });

@@ -1,14 +1,15 @@
 import { screen } from '@testing-library/react-native';
 
+import { getButton, pressControl, runAccessibilityAction } from '../../../../dev/testing/controls';
 import { createLabels } from '../../../domain/layouts/__tests__/createTestConfig';
-import { getButton, getTileLabels, renderLayoutEditor, runTileAction } from './renderLayouts';
+import { getTileLabels, renderLayoutEditor } from './renderLayouts';
 
 const findCheckbox = (name) => screen.findByRole('checkbox', { name });
 
 test('the column count is stored', async () => {
-  const { user, readStoredConfig } = await renderLayoutEditor({ buttons: ['A'] });
+  const { readStoredConfig } = await renderLayoutEditor({ buttons: ['A'] });
 
-  await user.press(screen.getByRole('radio', { name: '4' }));
+  await pressControl('4', 'radio');
 
   expect((await readStoredConfig()).layouts).toMatchObject([{ columns: 4 }]);
 });
@@ -21,7 +22,7 @@ test.each([
 ])('the accessibility action %s reorders the grid', async (actionName, expectedLabels) => {
   await renderLayoutEditor({ buttons: ['A', 'B', 'C', 'D', 'E'] });
 
-  runTileAction('C', actionName);
+  runAccessibilityAction(/^C,/, actionName);
 
   expect(getTileLabels()).toEqual(expectedLabels);
 });
@@ -35,9 +36,9 @@ test('the first tile offers no move toward the start', async () => {
 });
 
 test('the button limit is reported before a label is typed', async () => {
-  const { user } = await renderLayoutEditor({ buttons: createLabels(60) });
+  await renderLayoutEditor({ buttons: createLabels(60) });
 
-  await user.press(getButton('Add button'));
+  await pressControl('Add button');
 
   expect(screen.getByText(/^A layout holds 60 buttons. Remove one/)).toBeOnTheScreen();
   expect(screen.queryByLabelText('Label')).toBeNull();
@@ -46,10 +47,10 @@ test('the button limit is reported before a label is typed', async () => {
 describe('Pick from common buttons', () => {
   async function pickTwoButtons(buttons) {
     const { user } = await renderLayoutEditor({ buttons });
-    await user.press(getButton('Pick from common buttons'));
+    await pressControl('Pick from common buttons');
     await user.press(await findCheckbox('IO access'));
     await user.press(await findCheckbox('Intubation'));
-    await user.press(getButton('Add 2 buttons'));
+    await pressControl('Add 2 buttons');
   }
 
   test('appends the buttons in the order picked', async () => {
@@ -66,9 +67,9 @@ describe('Pick from common buttons', () => {
   });
 
   test('disables a button that the layout already has', async () => {
-    const { user } = await renderLayoutEditor({ buttons: ['intubation'] });
+    await renderLayoutEditor({ buttons: ['intubation'] });
 
-    await user.press(getButton('Pick from common buttons'));
+    await pressControl('Pick from common buttons');
 
     expect(await findCheckbox('Intubation')).toBeDisabled();
   });

@@ -1,38 +1,20 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-import { configureReanimatedLogger, ReanimatedLogLevel } from 'react-native-reanimated';
+import { screen } from '@testing-library/react-native';
 
+import { pressControl } from '../../../../dev/testing/controls';
 import { renderApp } from '../../../../dev/testing/renderApp';
-import { CONFIG_KEY } from '../../../storage/keys';
 
-// Views have no native tag in Jest, so the grid's auto-scroll would warn on every mount.
-configureReanimatedLogger({ level: ReanimatedLogLevel.error });
-
-export const getButton = (name) => screen.getByRole('button', { name });
-
-/** Opens Layouts & Buttons. Returns the result of renderApp(options), plus readStoredConfig. */
+/** Opens Layouts & Buttons. Options go to renderApp. */
 export async function renderLayoutList(options) {
   const app = await renderApp(options);
-  await app.user.press(getButton('Settings'));
-  await app.user.press(getButton(/^Layouts & Buttons/));
-
-  async function readStoredConfig() {
-    await app.advanceTime(0);
-    return JSON.parse(app.services.storage.values.get(CONFIG_KEY));
-  }
-
-  return { ...app, readStoredConfig };
+  await pressControl('Settings');
+  await pressControl(/^Layouts & Buttons/);
+  return app;
 }
 
 export async function renderLayoutEditor(options) {
   const app = await renderLayoutList(options);
-  await app.user.press(getButton(/^My layout/));
+  await pressControl(/^My layout/);
   return app;
-}
-
-/** Tiles respond to native gestures, so Jest operates them as a screen reader does. */
-export function runTileAction(label, actionName) {
-  const tile = getButton(new RegExp(`^${label},`));
-  fireEvent(tile, 'accessibilityAction', { nativeEvent: { actionName } });
 }
 
 export function getTileLabels() {

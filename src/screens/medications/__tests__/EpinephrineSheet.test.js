@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
-
-import { renderCall, seedCpr } from './helpers';
+import { getButton, pressButtons, pressControl } from '../../../../dev/testing/controls';
+import { seedCpr } from '../../../../dev/testing/seeds';
+import { pressKeys, renderCall } from './renderCall';
 
 async function openEpinephrine(drugNames) {
   const app = await renderCall({
@@ -8,57 +9,57 @@ async function openEpinephrine(drugNames) {
     drugs: drugNames.map((name) => ({ name })),
     seeds: [seedCpr('start')],
   });
-  await app.pressControl(/^Epinephrine/);
+  await pressControl(/^Epinephrine/);
   return app;
 }
 
 test('a drug named Adrenaline is selected', async () => {
   await openEpinephrine(['Norepinephrine', 'Adrenaline']);
 
-  expect(screen.getByRole('button', { name: 'Adrenaline, change medication' })).toBeVisible();
+  expect(getButton('Adrenaline, change medication')).toBeVisible();
 });
 
 test('with only Norepinephrine in the list, Epinephrine is added and logged', async () => {
   const app = await openEpinephrine(['Norepinephrine']);
 
-  await app.pressControl('Add Epinephrine');
-  await app.pressKeys('1');
-  await app.pressAndWait('Log Epinephrine 1 mg');
+  await pressControl('Add Epinephrine');
+  await pressKeys('1');
+  await pressButtons('Log Epinephrine 1 mg');
 
   expect((await app.readStoredEvents()).at(-1)).toMatchObject({ label: 'Epinephrine', amount: 1 });
 });
 
 test('a drug saved from the picker is selected the next time', async () => {
-  const app = await openEpinephrine(['Cardiac epi']);
-  await app.pressControl(/^Cardiac epi/);
-  await app.pressKeys('1');
-  await app.pressAndWait('Log Cardiac epi 1 mg');
+  await openEpinephrine(['Cardiac epi']);
+  await pressControl(/^Cardiac epi/);
+  await pressKeys('1');
+  await pressButtons('Log Cardiac epi 1 mg');
 
-  await app.pressControl(/^Epinephrine/);
+  await pressControl(/^Epinephrine/);
 
-  expect(screen.getByRole('button', { name: 'Cardiac epi, change medication' })).toBeVisible();
+  expect(getButton('Cardiac epi, change medication')).toBeVisible();
 });
 
 test('a choice that was not saved is not stored', async () => {
-  const app = await openEpinephrine(['Norepinephrine']);
-  await app.pressControl(/^Norepinephrine/);
-  await app.pressAndWait('Close');
+  await openEpinephrine(['Norepinephrine']);
+  await pressControl(/^Norepinephrine/);
+  await pressButtons('Close');
 
-  await app.pressControl(/^Epinephrine/);
+  await pressControl(/^Epinephrine/);
 
-  expect(screen.getByRole('button', { name: 'Add Epinephrine' })).toBeVisible();
+  expect(getButton('Add Epinephrine')).toBeVisible();
 });
 
 test('logging another drug from the sheet does not replace the matched one', async () => {
-  const app = await openEpinephrine(['Epinephrine', 'Amiodarone']);
-  await app.pressControl('Epinephrine, change medication');
-  await app.pressControl(/^Amiodarone/);
-  await app.pressKeys('300');
-  await app.pressAndWait('Log Amiodarone 300 mg');
+  await openEpinephrine(['Epinephrine', 'Amiodarone']);
+  await pressControl('Epinephrine, change medication');
+  await pressControl(/^Amiodarone/);
+  await pressKeys('300');
+  await pressButtons('Log Amiodarone 300 mg');
 
-  await app.pressControl(/^Epinephrine/);
+  await pressControl(/^Epinephrine/);
 
-  expect(screen.getByRole('button', { name: 'Epinephrine, change medication' })).toBeVisible();
+  expect(getButton('Epinephrine, change medication')).toBeVisible();
 });
 
 test('an empty list does not report a failed search', async () => {

@@ -1,14 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
+import { getButton, pasteText, pressButtons, pressControl } from '../../../../dev/testing/controls';
 import { renderApp } from '../../../../dev/testing/renderApp';
-import { addControls, DRUGS } from './helpers';
+import { DRUGS } from './renderCall';
 
 async function openList(options) {
-  const app = addControls(await renderApp(options));
-  await app.pressControl('Settings');
-  await app.pressControl(/^Medication list/);
-  const readStoredConfig = () => JSON.parse(app.services.storage.values.get('config'));
-  return { ...app, readStoredConfig };
+  const app = await renderApp(options);
+  await pressControl('Settings');
+  await pressControl(/^Medication list/);
+  return app;
 }
 
 test('the list starts empty', async () => {
@@ -39,56 +39,56 @@ describe('a list of 60 drugs', () => {
 test('a new drug is stored with its default units', async () => {
   const app = await openList();
 
-  await app.pressControl('Add medication');
-  await app.pasteText('Name', ' Milrinone ');
-  await app.pressControl('mcg', 'radio');
-  await app.pressControl('mcg/min', 'radio');
-  await app.pressAndWait('Save');
+  await pressControl('Add medication');
+  await pasteText('Name', ' Milrinone ');
+  await pressControl('mcg', 'radio');
+  await pressControl('mcg/min', 'radio');
+  await pressButtons('Save');
 
-  expect(app.readStoredConfig().drugs).toMatchObject([
+  expect((await app.readStoredConfig()).drugs).toMatchObject([
     { name: 'Milrinone', defaultUnit: 'mcg', defaultRateUnit: 'mcg/min' },
   ]);
 });
 
 test('the name of a common drug selects its unit', async () => {
-  const app = await openList();
+  await openList();
 
-  await app.pressControl('Add medication');
-  await app.pasteText('Name', 'fentanyl');
+  await pressControl('Add medication');
+  await pasteText('Name', 'fentanyl');
 
   expect(screen.getByRole('radio', { name: 'mcg' })).toBeChecked();
 });
 
 test('a duplicate name is rejected and stays in the input', async () => {
-  const app = await openList({ drugs: DRUGS });
+  await openList({ drugs: DRUGS });
 
-  await app.pressControl('Add medication');
-  await app.pasteText('Name', 'KETAMINE ');
-  await app.pressControl('Save');
+  await pressControl('Add medication');
+  await pasteText('Name', 'KETAMINE ');
+  await pressControl('Save');
 
   expect(screen.getByRole('alert')).toHaveTextContent('Ketamine is already in your list.');
   expect(screen.getByLabelText('Name')).toHaveDisplayValue(/KETAMINE/);
 });
 
 test('"None" removes the default rate unit', async () => {
-  const app = await openList({ drugs: DRUGS });
+  await openList({ drugs: DRUGS });
 
-  await app.pressControl(/^Fentanyl/);
-  await app.pressControl('More… rate units');
-  await app.pressControl('None', 'radio');
-  await app.pressAndWait('Save');
+  await pressControl(/^Fentanyl/);
+  await pressControl('More… rate units');
+  await pressControl('None', 'radio');
+  await pressButtons('Save');
 
-  expect(screen.getByRole('button', { name: 'Fentanyl, mcg' })).toBeOnTheScreen();
+  expect(getButton('Fentanyl, mcg')).toBeOnTheScreen();
 });
 
 test('the editor sets epinephrineDrugId', async () => {
   const app = await openList({ drugs: [{ name: 'Cardiac epi' }] });
 
-  await app.pressControl(/^Cardiac epi/);
-  await app.pressControl('Use for Epinephrine in CPR', 'switch');
-  await app.pressAndWait('Save');
+  await pressControl(/^Cardiac epi/);
+  await pressControl('Use for Epinephrine in CPR', 'switch');
+  await pressButtons('Save');
 
-  const { drugs, settings } = app.readStoredConfig();
+  const { drugs, settings } = await app.readStoredConfig();
   expect(settings.epinephrineDrugId).toBe(drugs[0].id);
 });
 
@@ -98,8 +98,8 @@ describe('deleting', () => {
       drugs: [DRUGS[0]],
       buttons: [{ label: 'Pain', drugName: 'Fentanyl' }],
     });
-    await app.pressControl(/^Fentanyl/);
-    await app.pressAndWait('Delete medication');
+    await pressControl(/^Fentanyl/);
+    await pressButtons('Delete medication');
     return app;
   }
 
@@ -115,9 +115,9 @@ describe('deleting', () => {
   ])('%s leaves a drug count of %d', async (name, expectedCount) => {
     const app = await requestDeletion();
 
-    await app.pressAndWait(name);
+    await pressButtons(name);
 
-    expect(app.readStoredConfig().drugs).toHaveLength(expectedCount);
+    expect((await app.readStoredConfig()).drugs).toHaveLength(expectedCount);
   });
 });
 
@@ -125,21 +125,21 @@ describe('common medications', () => {
   test('the selection is added', async () => {
     const app = await openList();
 
-    await app.pressAndWait('Pick from common medications');
-    await app.pressControl('Heparin', 'checkbox');
-    await app.pressControl('Rocuronium', 'checkbox');
-    await app.pressAndWait('Add 2 medications');
+    await pressButtons('Pick from common medications');
+    await pressControl('Heparin', 'checkbox');
+    await pressControl('Rocuronium', 'checkbox');
+    await pressButtons('Add 2 medications');
 
-    expect(app.readStoredConfig().drugs).toMatchObject([
+    expect((await app.readStoredConfig()).drugs).toMatchObject([
       { name: 'Heparin' },
       { name: 'Rocuronium' },
     ]);
   });
 
   test('a listed drug cannot be selected', async () => {
-    const app = await openList({ drugs: [{ name: 'ketamine' }] });
+    await openList({ drugs: [{ name: 'ketamine' }] });
 
-    await app.pressControl('Pick from common medications');
+    await pressControl('Pick from common medications');
 
     expect(screen.getByRole('checkbox', { name: 'Ketamine' })).toBeDisabled();
   });

@@ -1,33 +1,38 @@
 import { screen } from '@testing-library/react-native';
-
 import {
-  renderCall,
+  getButton,
+  pressButtons,
+  pressControl,
+  queryButton,
+} from '../../../../dev/testing/controls';
+import {
   seedCpr,
   seedDose,
   seedDrugDeletion,
   seedStart,
   seedStop,
   seedTitration,
-} from './helpers';
+} from '../../../../dev/testing/seeds';
+import { openDrug, pressKeys, renderCall } from './renderCall';
 
 test('acceptance check 4: an infusion started at 4 and titrated to 8 runs at 8', async () => {
-  const app = await renderCall();
-  await app.openDrug('Norepinephrine');
-  await app.pressControl('Start infusion', 'radio');
-  await app.pressKeys('4');
-  await app.pressAndWait('Log Norepinephrine infusion 4 mcg/min');
+  await renderCall();
+  await openDrug('Norepinephrine');
+  await pressControl('Start infusion', 'radio');
+  await pressKeys('4');
+  await pressButtons('Log Norepinephrine infusion 4 mcg/min');
 
-  await app.pressControl('Titrate Norepinephrine');
-  await app.pressKeys('8');
-  await app.pressAndWait('Log Norepinephrine 4 → 8 mcg/min');
+  await pressControl('Titrate Norepinephrine');
+  await pressKeys('8');
+  await pressButtons('Log Norepinephrine 4 → 8 mcg/min');
 
   expect(screen.getByLabelText('Norepinephrine 8 mcg/min')).toBeVisible();
 });
 
 test('acceptance check 4: Titrate is unavailable for a drug with no running infusion', async () => {
-  const app = await renderCall({ seeds: [seedStart('Norepinephrine', 4)] });
+  await renderCall({ seeds: [seedStart('Norepinephrine', 4)] });
 
-  await app.openDrug('Propofol');
+  await openDrug('Propofol');
 
   expect(screen.getByRole('radio', { name: 'Titrate' })).toBeDisabled();
 });
@@ -63,10 +68,10 @@ test('a dose with isPriorToCare is listed apart from the total', async () => {
 });
 
 test('Undo of a stop restores the infusion', async () => {
-  const app = await renderCall({ seeds: [seedStart('Norepinephrine', 4)] });
-  await app.pressControl('Stop Norepinephrine');
+  await renderCall({ seeds: [seedStart('Norepinephrine', 4)] });
+  await pressControl('Stop Norepinephrine');
 
-  await app.pressControl(/^Undo/);
+  await pressControl(/^Undo/);
 
   expect(screen.getByLabelText('Norepinephrine 4 mcg/min')).toBeVisible();
 });
@@ -82,9 +87,9 @@ describe('after a stop', () => {
     '"%s" ignores a touch within 300 ms',
     async (name) => {
       const app = await renderCall({ seeds });
-      await app.pressControl('Stop Norepinephrine');
+      await pressControl('Stop Norepinephrine');
 
-      await app.pressControl(name);
+      await pressControl(name);
 
       expect(await app.readStoredEvents()).toHaveLength(seeds.length + 1);
     },
@@ -92,17 +97,17 @@ describe('after a stop', () => {
 
   test.each(['Stop Propofol', 'Repeat 50 mg Ketamine'])('"%s" logs after 300 ms', async (name) => {
     const app = await renderCall({ seeds });
-    await app.pressControl('Stop Norepinephrine');
+    await pressControl('Stop Norepinephrine');
     await app.advanceTime(300);
 
-    await app.pressControl(name);
+    await pressControl(name);
 
     expect(await app.readStoredEvents()).toHaveLength(seeds.length + 2);
   });
 });
 
 test('Restart opens a start at the last rate', async () => {
-  const app = await renderCall({
+  await renderCall({
     seeds: [
       seedStart('Norepinephrine', 4),
       seedTitration('Norepinephrine', 8),
@@ -110,19 +115,17 @@ test('Restart opens a start at the last rate', async () => {
     ],
   });
 
-  await app.pressControl('Restart Norepinephrine');
+  await pressControl('Restart Norepinephrine');
 
-  expect(
-    screen.getByRole('button', { name: 'Log Norepinephrine infusion 8 mcg/min' }),
-  ).toBeVisible();
+  expect(getButton('Log Norepinephrine infusion 8 mcg/min')).toBeVisible();
 });
 
 test('the infusion of a deleted drug can be stopped', async () => {
-  const app = await renderCall({
+  await renderCall({
     seeds: [seedStart('Norepinephrine', 4), seedDrugDeletion('Norepinephrine')],
   });
 
-  await app.pressControl('Stop Norepinephrine');
+  await pressControl('Stop Norepinephrine');
 
   expect(screen.getByText('Was 4 mcg/min · just now')).toBeVisible();
 });
@@ -133,16 +136,16 @@ test('a dose given during CPR is not offered for Repeat after ROSC', async () =>
     seeds: [seedCpr('start'), seedDose('Epinephrine', 1, 'mg'), seedCpr('rosc')],
   });
 
-  expect(screen.queryByRole('button', { name: /^Repeat/ })).toBeNull();
-  expect(screen.getByRole('button', { name: 'Log dose Epinephrine' })).toBeVisible();
+  expect(queryButton(/^Repeat/)).toBeNull();
+  expect(getButton('Log dose Epinephrine')).toBeVisible();
 });
 
 test('"Enter amount" completes a dose that has no amount', async () => {
   const app = await renderCall({ seeds: [seedDose('Ketamine', null, null)] });
 
-  await app.pressControl('Enter amount Ketamine');
-  await app.pressKeys('150');
-  await app.pressAndWait('Save Ketamine 150 mg');
+  await pressControl('Enter amount Ketamine');
+  await pressKeys('150');
+  await pressButtons('Save Ketamine 150 mg');
 
   expect(await app.readStoredEvents()).toMatchObject([
     { amount: 150, unit: 'mg', occurredAt: '2027-01-08T14:03:00.000Z' },

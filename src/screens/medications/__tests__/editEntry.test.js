@@ -1,21 +1,21 @@
 import { screen } from '@testing-library/react-native';
-
+import { getButton, pasteText, pressButtons, pressControl } from '../../../../dev/testing/controls';
 import {
-  renderCall,
   seedDose,
   seedDrugDeletion,
   seedRename,
   seedStart,
   seedStop,
   seedTitration,
-} from './helpers';
+} from '../../../../dev/testing/seeds';
+import { pressKeys, renderCall } from './renderCall';
 
 const FENTANYL_DOSE = seedDose('Fentanyl', 50, 'mcg');
 const INFUSION = [seedStart('Norepinephrine', 4), seedTitration('Norepinephrine', 8)];
 
 async function openTimeline(seeds) {
   const app = await renderCall({ seeds });
-  await app.pressControl('Timeline');
+  await pressControl('Timeline');
   await app.advanceTime(1000);
   return app;
 }
@@ -30,26 +30,26 @@ describe('editing', () => {
   test('a new amount replaces the stored one', async () => {
     const app = await editLastEvent([FENTANYL_DOSE]);
 
-    await app.pressKeys('75');
-    await app.pressAndWait('Save Fentanyl 75 mcg');
+    await pressKeys('75');
+    await pressButtons('Save Fentanyl 75 mcg');
 
     expect(await app.readStoredEvents()).toMatchObject([{ amount: 75, isTimeEdited: false }]);
   });
 
   test('a new unit keeps the stored amount', async () => {
-    const app = await editLastEvent([seedDose('Fentanyl', 50, 'mg')]);
+    await editLastEvent([seedDose('Fentanyl', 50, 'mg')]);
 
-    await app.pressControl('mcg', 'radio');
+    await pressControl('mcg', 'radio');
 
-    expect(screen.getByRole('button', { name: 'Save Fentanyl 50 mcg' })).toBeVisible();
+    expect(getButton('Save Fentanyl 50 mcg')).toBeVisible();
   });
 
   test('a new drug keeps the stored dose', async () => {
     const app = await editLastEvent([seedDose('Propofol', 50, 'mg')]);
 
-    await app.pressControl('Propofol, change medication');
-    await app.pressAndWait(/^Ketamine/);
-    await app.pressAndWait('Save Ketamine 50 mg');
+    await pressControl('Propofol, change medication');
+    await pressButtons(/^Ketamine/);
+    await pressButtons('Save Ketamine 50 mg');
 
     expect(await app.readStoredEvents()).toMatchObject([{ label: 'Ketamine', amount: 50 }]);
   });
@@ -66,7 +66,7 @@ describe('editing', () => {
       ]);
       const eventsBefore = await app.readStoredEvents();
 
-      await app.pressAndWait('Save Fentanyl 50 mcg');
+      await pressButtons('Save Fentanyl 50 mcg');
 
       expect(await app.readStoredEvents()).toEqual(eventsBefore);
     },
@@ -80,11 +80,11 @@ describe('editing', () => {
   });
 
   test('a titration moved before its start is rejected', async () => {
-    const app = await editLastEvent(INFUSION);
+    await editLastEvent(INFUSION);
 
-    await app.pressControl(/time and note$/);
-    await app.pasteText('Time', '14:02:30');
-    await app.pressControl(/^Save Norepinephrine/);
+    await pressControl(/time and note$/);
+    await pasteText('Time', '14:02:30');
+    await pressControl(/^Save Norepinephrine/);
 
     expect(screen.getByRole('alert')).toHaveTextContent(/Norepinephrine is not running/);
   });
@@ -92,8 +92,8 @@ describe('editing', () => {
   test('a confirmed delete marks only that event deleted', async () => {
     const app = await editLastEvent(INFUSION);
 
-    await app.pressAndWait('Delete event');
-    await app.pressAndWait('Delete');
+    await pressButtons('Delete event');
+    await pressButtons('Delete');
 
     expect(await app.readStoredEvents()).toMatchObject([{ deleted: false }, { deleted: true }]);
   });
@@ -102,19 +102,19 @@ describe('editing', () => {
 describe('adding', () => {
   async function openNorepinephrineAt(time) {
     const app = await openTimeline([...INFUSION, seedStop('Norepinephrine')]);
-    await app.pressControl('Add event');
-    await app.pressControl(/^Medication/);
-    await app.pressControl(/^Norepinephrine,/);
-    await app.pasteText('Time', time);
-    await app.pressControl('Next');
+    await pressControl('Add event');
+    await pressControl(/^Medication/);
+    await pressControl(/^Norepinephrine,/);
+    await pasteText('Time', time);
+    await pressControl('Next');
     return app;
   }
 
   test('a missed titration continues from the rate at its time', async () => {
     const app = await openNorepinephrineAt('14:03:30');
 
-    await app.pressKeys('6');
-    await app.pressAndWait('Add Norepinephrine 4 → 6 mcg/min · At 14:03:30');
+    await pressKeys('6');
+    await pressButtons('Add Norepinephrine 4 → 6 mcg/min · At 14:03:30');
 
     expect((await app.readStoredEvents()).at(-1)).toMatchObject({
       kind: 'titrate',
@@ -138,7 +138,7 @@ describe('adding', () => {
   test('a double tap on Next does not save the prefilled entry', async () => {
     const app = await openNorepinephrineAt('14:03:30');
 
-    await app.pressControl(/^Add Norepinephrine 4/);
+    await pressControl(/^Add Norepinephrine 4/);
 
     expect(await app.readStoredEvents()).toHaveLength(3);
   });

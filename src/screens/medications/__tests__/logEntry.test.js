@@ -1,19 +1,20 @@
 import { screen } from '@testing-library/react-native';
-
-import { renderCall, seedDose, seedStart, seedTitration } from './helpers';
+import { getButton, pasteText, pressButtons, pressControl } from '../../../../dev/testing/controls';
+import { seedDose, seedStart, seedTitration } from '../../../../dev/testing/seeds';
+import { openDrug, pressKeys, renderCall } from './renderCall';
 
 async function openFentanylSheet(options) {
   const app = await renderCall(options);
-  await app.openDrug('Fentanyl');
+  await openDrug('Fentanyl');
   return app;
 }
 
 describe('a rejected amount', () => {
   async function submitAmbiguousAmount() {
     const app = await openFentanylSheet();
-    await app.pressControl('IV', 'radio');
-    await app.pasteText('Amount', '2,500');
-    await app.pressControl('Log Fentanyl');
+    await pressControl('IV', 'radio');
+    await pasteText('Amount', '2,500');
+    await pressControl('Log Fentanyl');
     return app;
   }
 
@@ -40,8 +41,8 @@ describe('a rejected amount', () => {
     const app = await submitAmbiguousAmount();
     await app.advanceTime(20_000);
 
-    await app.pasteText('Amount', '25');
-    await app.pressAndWait('Log Fentanyl 25 mcg IV');
+    await pasteText('Amount', '25');
+    await pressButtons('Log Fentanyl 25 mcg IV');
 
     const [event] = await app.readStoredEvents();
     expect(event.occurredAt).toMatch('T14:03:00');
@@ -49,23 +50,23 @@ describe('a rejected amount', () => {
 });
 
 test('a rate of 0 is rejected with a reference to Stop', async () => {
-  const app = await renderCall({ seeds: [seedStart('Norepinephrine', 4)] });
-  await app.pressControl('Titrate Norepinephrine');
+  await renderCall({ seeds: [seedStart('Norepinephrine', 4)] });
+  await pressControl('Titrate Norepinephrine');
 
-  await app.pressKeys('0');
-  await app.pressControl('Log Norepinephrine');
+  await pressKeys('0');
+  await pressControl('Log Norepinephrine');
 
   expect(screen.getByRole('alert')).toHaveTextContent(/use Stop/);
 });
 
 test('a step that would reach 0 is disabled', async () => {
-  const app = await renderCall({
+  await renderCall({
     seeds: [seedStart('Norepinephrine', 8), seedTitration('Norepinephrine', 4)],
   });
 
-  await app.pressControl('Titrate Norepinephrine');
+  await pressControl('Titrate Norepinephrine');
 
-  expect(screen.getByRole('button', { name: '−4' })).toBeDisabled();
+  expect(getButton('−4')).toBeDisabled();
 });
 
 test('Start infusion is unavailable for a running drug', async () => {
@@ -75,11 +76,11 @@ test('Start infusion is unavailable for a running drug', async () => {
 });
 
 test('a bolus leaves the running rate unchanged', async () => {
-  const app = await openFentanylSheet({ seeds: [seedStart('Fentanyl', 50, 'mcg/hr')] });
+  await openFentanylSheet({ seeds: [seedStart('Fentanyl', 50, 'mcg/hr')] });
 
-  await app.pressControl('Bolus', 'radio');
-  await app.pressKeys('25');
-  await app.pressAndWait('Log Fentanyl bolus 25 mcg');
+  await pressControl('Bolus', 'radio');
+  await pressKeys('25');
+  await pressButtons('Log Fentanyl bolus 25 mcg');
 
   expect(screen.getByLabelText('Fentanyl 50 mcg/hr')).toBeVisible();
 });
@@ -87,8 +88,8 @@ test('a bolus leaves the running rate unchanged', async () => {
 test('the sheet stops an infusion', async () => {
   const app = await openFentanylSheet({ seeds: [seedStart('Fentanyl', 50, 'mcg/hr')] });
 
-  await app.pressControl('Stop', 'radio');
-  await app.pressAndWait('Log Fentanyl stopped');
+  await pressControl('Stop', 'radio');
+  await pressButtons('Log Fentanyl stopped');
 
   expect((await app.readStoredEvents()).at(-1)).toMatchObject({ kind: 'infusionStop', rate: null });
 });
@@ -101,64 +102,64 @@ test('the number input suppresses the system keyboard', async () => {
 
 test('a custom unit is stored in its ISMP spelling', async () => {
   const app = await openFentanylSheet();
-  await app.pressKeys('2');
+  await pressKeys('2');
 
-  await app.pressControl('More… units');
-  await app.pasteText('Other unit', 'cc');
-  await app.pressAndWait('Use mL');
-  await app.pressAndWait('Log Fentanyl 2 mL');
+  await pressControl('More… units');
+  await pasteText('Other unit', 'cc');
+  await pressButtons('Use mL');
+  await pressButtons('Log Fentanyl 2 mL');
 
   expect(await app.readStoredEvents()).toMatchObject([{ amount: 2, unit: 'mL' }]);
 });
 
 test('a route from the full list appears selected in the row', async () => {
-  const app = await openFentanylSheet();
+  await openFentanylSheet();
 
-  await app.pressControl('More… routes');
-  await app.pressControl('Nebulized', 'radio');
+  await pressControl('More… routes');
+  await pressControl('Nebulized', 'radio');
 
   expect(screen.getByLabelText('Amount')).toBeVisible();
   expect(screen.getByRole('radio', { name: 'Nebulized' })).toBeChecked();
 });
 
 test('pressing the selected route clears it', async () => {
-  const app = await openFentanylSheet({
+  await openFentanylSheet({
     seeds: [seedDose('Fentanyl', 50, 'mcg', { route: 'IV' })],
   });
 
-  await app.pressControl('IV', 'radio');
+  await pressControl('IV', 'radio');
 
-  expect(screen.getByRole('button', { name: 'Log Fentanyl 50 mcg' })).toBeVisible();
+  expect(getButton('Log Fentanyl 50 mcg')).toBeVisible();
 });
 
 test('a double tap on a route leaves it selected', async () => {
-  const app = await openFentanylSheet();
+  await openFentanylSheet();
 
-  await app.pressControl('IV', 'radio');
-  await app.pressControl('IV', 'radio');
+  await pressControl('IV', 'radio');
+  await pressControl('IV', 'radio');
 
   expect(screen.getByRole('radio', { name: 'IV' })).toBeChecked();
 });
 
 test('changing the drug discards the number typed for the previous one', async () => {
-  const app = await openFentanylSheet();
-  await app.pressKeys('50');
+  await openFentanylSheet();
+  await pressKeys('50');
 
-  await app.pressControl('Fentanyl, change medication');
-  await app.pressControl(/^Ketamine/);
+  await pressControl('Fentanyl, change medication');
+  await pressControl(/^Ketamine/);
 
   expect(screen.getByLabelText('Amount')).toHaveDisplayValue('');
 });
 
 test('time, note and isPriorToCare are stored with the dose', async () => {
   const app = await openFentanylSheet();
-  await app.pressKeys('50');
+  await pressKeys('50');
 
-  await app.pressControl(/time and note$/);
-  await app.pressControl('−10 s');
-  await app.pasteText('Note', 'By the sending nurse');
-  await app.pressControl('Before our care', 'switch');
-  await app.pressAndWait('Log Fentanyl 50 mcg · At 14:02:50 · Before our care');
+  await pressControl(/time and note$/);
+  await pressControl('−10 s');
+  await pasteText('Note', 'By the sending nurse');
+  await pressControl('Before our care', 'switch');
+  await pressButtons('Log Fentanyl 50 mcg · At 14:02:50 · Before our care');
 
   expect(await app.readStoredEvents()).toMatchObject([
     {
@@ -170,10 +171,10 @@ test('time, note and isPriorToCare are stored with the dose', async () => {
 });
 
 test('isPriorToCare reads "Already running" on an infusion start', async () => {
-  const app = await openFentanylSheet();
-  await app.pressControl('Start infusion', 'radio');
+  await openFentanylSheet();
+  await pressControl('Start infusion', 'radio');
 
-  await app.pressControl(/time and note$/);
+  await pressControl(/time and note$/);
 
   expect(screen.getByRole('switch', { name: 'Already running' })).toBeVisible();
 });

@@ -1,9 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
+import { pasteText, pressButtons, pressControl } from '../../../../dev/testing/controls';
+import { seedDose, seedStart } from '../../../../dev/testing/seeds';
 import { MINUTE_MS } from '../../../domain/time';
-import { renderCall, seedDose, seedStart } from './helpers';
+import { pressKeys, renderCall } from './renderCall';
 
-const TEST_TIMEOUT_MS = 120_000;
 const TITRATION_INTERVAL_MS = 15 * MINUTE_MS;
 
 const TITRATIONS_BEFORE_LIST_CHANGE = [
@@ -23,33 +24,20 @@ const TITRATIONS_AFTER_LIST_CHANGE = [
   ['Levophed', '0.12'],
 ];
 
-async function logTitrations(app, titrations) {
+async function logTitrations(titrations) {
   for (const [drugName, rateText] of titrations) {
     jest.setSystemTime(Date.now() + TITRATION_INTERVAL_MS);
-    await app.pressControl(`Titrate ${drugName}`);
-    await app.pressKeys(rateText);
-    await app.pressAndWait(new RegExp(`^Log ${drugName}`));
+    await pressControl(`Titrate ${drugName}`);
+    await pressKeys(rateText);
+    await pressButtons(new RegExp(`^Log ${drugName}`));
   }
 }
 
-async function pressButtons(app, names) {
-  for (const name of names) {
-    await app.pressControl(name);
-    await app.advanceTime(1000);
-  }
-}
-
-async function renameNorepinephrineAndDeletePropofol(app) {
-  await pressButtons(app, ['Back', 'Settings', /^Medication list/, /^Norepinephrine/]);
-  await app.pasteText('Name', 'Levophed');
-  await pressButtons(app, [
-    'Save',
-    /^Propofol/,
-    'Delete medication',
-    'Delete',
-    /^Call in progress/,
-  ]);
-  await app.pressControl(/^Meds/, 'tab');
+async function renameNorepinephrineAndDeletePropofol() {
+  await pressButtons('Back', 'Settings', /^Medication list/, /^Norepinephrine/);
+  await pasteText('Name', 'Levophed');
+  await pressButtons('Save', /^Propofol/, 'Delete medication', 'Delete', /^Call in progress/);
+  await pressControl(/^Meds/, 'tab');
 }
 
 /** Logs three hours with three infusions, twelve titrations and a thirteenth that is undone. */
@@ -63,10 +51,10 @@ async function logTransfer() {
       seedDose('Propofol', 20, 'mg'),
     ],
   });
-  await logTitrations(app, TITRATIONS_BEFORE_LIST_CHANGE);
-  await renameNorepinephrineAndDeletePropofol(app);
-  await logTitrations(app, [...TITRATIONS_AFTER_LIST_CHANGE, ['Levophed', '12']]);
-  await pressButtons(app, [/^Undo/, 'Repeat 8 mcg Levophed', 'Repeat 20 mg Propofol']);
+  await logTitrations(TITRATIONS_BEFORE_LIST_CHANGE);
+  await renameNorepinephrineAndDeletePropofol();
+  await logTitrations([...TITRATIONS_AFTER_LIST_CHANGE, ['Levophed', '12']]);
+  await pressButtons(/^Undo/, 'Repeat 8 mcg Levophed', 'Repeat 20 mg Propofol');
   return app;
 }
 
@@ -78,16 +66,12 @@ function expectFinalRatesAndTotals() {
   expect(screen.getByText(/^×2 · 40 mg total/)).toBeOnTheScreen();
 }
 
-test(
-  'a three-hour transfer shows the same rates and totals before and after a restart',
-  async () => {
-    const app = await logTransfer();
-    expectFinalRatesAndTotals();
+test('a three-hour transfer shows the same rates and totals before and after a restart', async () => {
+  const app = await logTransfer();
+  expectFinalRatesAndTotals();
 
-    await app.restartApp();
-    await app.pressControl(/^Meds/, 'tab');
+  await app.restartApp();
+  await pressControl(/^Meds/, 'tab');
 
-    expectFinalRatesAndTotals();
-  },
-  TEST_TIMEOUT_MS,
-);
+  expectFinalRatesAndTotals();
+});

@@ -1,12 +1,19 @@
 import { screen } from '@testing-library/react-native';
-
-import { renderCall, seedCpr, seedDose, seedNextCall, seedStart, seedStop } from './helpers';
+import { getButton, pasteText, pressButtons, pressControl } from '../../../../dev/testing/controls';
+import {
+  seedCpr,
+  seedDose,
+  seedNextCall,
+  seedStart,
+  seedStop,
+} from '../../../../dev/testing/seeds';
+import { openDrug, pressKeys, renderCall } from './renderCall';
 
 const FENTANYL_DOSE = seedDose('Fentanyl', 50, 'mcg', { route: 'IV', note: 'Pain 8/10' });
 
 async function openSheet(drugName, seeds, options) {
   const app = await renderCall({ seeds, ...options });
-  await app.openDrug(drugName);
+  await openDrug(drugName);
   await app.advanceTime(300);
   return app;
 }
@@ -15,29 +22,29 @@ test('the last dose of this call is prefilled with its time', async () => {
   await openSheet('Fentanyl', [FENTANYL_DOSE]);
 
   expect(screen.getByText('Last given 14:03')).toBeVisible();
-  expect(screen.getByRole('button', { name: 'Log Fentanyl 50 mcg IV' })).toBeVisible();
+  expect(getButton('Log Fentanyl 50 mcg IV')).toBeVisible();
 });
 
 test('the note is not prefilled', async () => {
   const app = await openSheet('Fentanyl', [FENTANYL_DOSE]);
 
-  await app.pressAndWait('Log Fentanyl 50 mcg IV');
+  await pressButtons('Log Fentanyl 50 mcg IV');
 
   expect((await app.readStoredEvents())[1].note).toBeNull();
 });
 
 test('the first digit replaces the prefilled number', async () => {
-  const app = await openSheet('Fentanyl', [FENTANYL_DOSE]);
+  await openSheet('Fentanyl', [FENTANYL_DOSE]);
 
-  await app.pressKeys('25');
+  await pressKeys('25');
 
   expect(screen.getByLabelText('Amount')).toHaveDisplayValue('25');
 });
 
 test('changing the unit clears the prefilled number', async () => {
-  const app = await openSheet('Fentanyl', [FENTANYL_DOSE]);
+  await openSheet('Fentanyl', [FENTANYL_DOSE]);
 
-  await app.pressControl('mg', 'radio');
+  await pressControl('mg', 'radio');
 
   expect(screen.getByLabelText('Amount')).toHaveDisplayValue('');
 });
@@ -58,15 +65,13 @@ describe('an earlier call', () => {
   test('prefills amount and unit, but not the route', async () => {
     await openSheet('Fentanyl', [FENTANYL_DOSE, seedNextCall()]);
 
-    expect(screen.getByRole('button', { name: 'Log Fentanyl 50 mcg' })).toBeVisible();
+    expect(getButton('Log Fentanyl 50 mcg')).toBeVisible();
   });
 
   test('prefills a start, not a titration, from an infusion that it left running', async () => {
     await openSheet('Norepinephrine', [seedStart('Norepinephrine', 4), seedNextCall()]);
 
-    expect(
-      screen.getByRole('button', { name: 'Log Norepinephrine infusion 4 mcg/min' }),
-    ).toBeVisible();
+    expect(getButton('Log Norepinephrine infusion 4 mcg/min')).toBeVisible();
   });
 
   test('is not used when this call has a dose', async () => {
@@ -95,15 +100,15 @@ describe('arrest and push doses', () => {
   });
 
   test('moving the time into an arrest clears a prefilled push dose', async () => {
-    const app = await openSheet(
+    await openSheet(
       'Epinephrine',
       [pushDose, seedCpr('start'), arrestDose, seedCpr('rosc')],
       options,
     );
 
-    await app.pressControl(/time and note$/);
-    await app.pasteText('Time', '14:05:30');
-    await app.pressControl('Back');
+    await pressControl(/time and note$/);
+    await pasteText('Time', '14:05:30');
+    await pressControl('Back');
 
     expect(screen.getByLabelText('Amount')).toHaveDisplayValue('');
   });

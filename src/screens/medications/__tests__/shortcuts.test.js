@@ -1,13 +1,20 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
+import {
+  getButton,
+  pressButtons,
+  pressControl,
+  runAccessibilityAction,
+} from '../../../../dev/testing/controls';
 import { renderApp } from '../../../../dev/testing/renderApp';
-import { addControls, DRUGS, renderCall, seedDose, seedDrugDeletion } from './helpers';
+import { seedDose, seedDrugDeletion } from '../../../../dev/testing/seeds';
+import { DRUGS, pressKeys, renderCall } from './renderCall';
 
 const SHORTCUT = { label: 'Pain', drugName: 'Fentanyl' };
 const PRESET_SHORTCUT = { ...SHORTCUT, dosePreset: { amount: 50, unit: 'mcg', route: 'IV' } };
 
 function getShortcut() {
-  return screen.getByRole('button', { name: /^Pain/ });
+  return getButton(/^Pain/);
 }
 
 describe('on the grid', () => {
@@ -20,11 +27,11 @@ describe('on the grid', () => {
   });
 
   test('a shortcut without a preset logs through the sheet and shows the time', async () => {
-    const app = await renderGrid(SHORTCUT);
+    await renderGrid(SHORTCUT);
 
-    await app.user.press(getShortcut());
-    await app.pressKeys('25');
-    await app.pressAndWait('Log Fentanyl 25 mcg');
+    await pressControl(/^Pain/);
+    await pressKeys('25');
+    await pressButtons('Log Fentanyl 25 mcg');
 
     expect(getShortcut()).toHaveTextContent(/14:03/);
   });
@@ -34,13 +41,13 @@ describe('on the grid', () => {
 
     await app.user.longPress(getShortcut(), { duration: 1000 });
 
-    expect(screen.getByRole('button', { name: 'Log Fentanyl 50 mcg IV' })).toBeVisible();
+    expect(getButton('Log Fentanyl 50 mcg IV')).toBeVisible();
   });
 
   test('the shortcut of a deleted drug logs a plain event', async () => {
     const app = await renderGrid(PRESET_SHORTCUT, [seedDrugDeletion('Fentanyl')]);
 
-    await app.user.press(getShortcut());
+    await pressControl(/^Pain/);
 
     expect(await app.readStoredEvents()).toMatchObject([{ type: 'button', label: 'Pain' }]);
   });
@@ -48,40 +55,37 @@ describe('on the grid', () => {
 
 describe('in the dose preset editor', () => {
   async function openPresetEditor(button) {
-    const app = addControls(await renderApp({ drugs: DRUGS, buttons: [button] }));
-    for (const name of ['Settings', /^Layouts/, /^My layout/]) {
-      await app.pressControl(name);
-      await app.advanceTime(1000);
-    }
-    fireEvent(getShortcut(), 'accessibilityAction', { nativeEvent: { actionName: 'activate' } });
-    await app.pressControl(/^One-tap dose/);
+    const app = await renderApp({ drugs: DRUGS, buttons: [button] });
+    await pressButtons('Settings', /^Layouts/, /^My layout/);
+    runAccessibilityAction(/^Pain/, 'activate');
+    await pressControl(/^One-tap dose/);
     return app;
   }
 
   test('a typed dose becomes the preset', async () => {
-    const app = await openPresetEditor(SHORTCUT);
+    await openPresetEditor(SHORTCUT);
 
-    await app.pressKeys('12.5');
-    await app.pressControl('IO', 'radio');
-    await app.pressAndWait('Use 12.5 mcg IO');
-    await app.pressAndWait('Save');
+    await pressKeys('12.5');
+    await pressControl('IO', 'radio');
+    await pressButtons('Use 12.5 mcg IO');
+    await pressButtons('Save');
 
     expect(getShortcut()).toHaveTextContent(/12\.5\smcg\sIO/);
   });
 
   test('a blank amount is rejected', async () => {
-    const app = await openPresetEditor(SHORTCUT);
+    await openPresetEditor(SHORTCUT);
 
-    await app.pressControl('Use this dose');
+    await pressControl('Use this dose');
 
     expect(screen.getByRole('alert')).toHaveTextContent('Enter the amount.');
   });
 
   test('Remove clears the preset', async () => {
-    const app = await openPresetEditor(PRESET_SHORTCUT);
+    await openPresetEditor(PRESET_SHORTCUT);
 
-    await app.pressAndWait('Remove');
-    await app.pressAndWait('Save');
+    await pressButtons('Remove');
+    await pressButtons('Save');
 
     expect(getShortcut()).not.toHaveTextContent(/mcg/);
   });

@@ -1,8 +1,10 @@
-import { renderCall, seedDose, seedStart, seedTitration } from './helpers';
+import { pressControl } from '../../../../dev/testing/controls';
+import { seedDose, seedStart, seedTitration } from '../../../../dev/testing/seeds';
+import { renderCall } from './renderCall';
 
 /** Presses each button of buttonNames once, and returns the last stored event. */
 async function logWithTaps(app, buttonNames) {
-  for (const name of buttonNames) await app.pressControl(name);
+  for (const name of buttonNames) await pressControl(name);
   return (await app.readStoredEvents()).at(-1);
 }
 

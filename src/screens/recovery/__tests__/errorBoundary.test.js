@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
+import { getButton, pressControl } from '../../../../dev/testing/controls';
 import { advanceTime, renderActiveCall, renderApp } from '../../../../dev/testing/renderApp';
-import { createCprDraft } from '../../../domain/cpr/drafts';
+import { seedCpr } from '../../../../dev/testing/seeds';
 
 jest.mock('../../eventEntry/EventSheet', () => () => {
   throw new Error('Simulated rendering error in EventSheet');
@@ -10,37 +11,36 @@ jest.mock('../../history/HistoryScreen', () => () => {
   throw new Error('Simulated rendering error in HistoryScreen');
 });
 
-const getButton = (name) => screen.getByRole('button', { name });
-
 // React logs every error that a boundary catches.
 beforeEach(() => jest.spyOn(console, 'error').mockImplementation(() => {}));
 afterEach(() => console.error.mockRestore());
 
-function startCpr({ calls }) {
-  calls.getState().logEvent(createCprDraft('start', { cycleSeconds: 120 }), Date.now());
-}
-
 describe('a sheet that fails to render during a call', () => {
   async function renderCrashedCall() {
-    const app = await renderActiveCall({ arrange: startCpr });
-    await app.user.press(getButton(/^Shock/));
+    const app = await renderActiveCall({ arrange: seedCpr('start') });
+    await pressControl(/^Shock/);
     await advanceTime(0);
     app.services.storage.writtenKeys.length = 0;
-    await app.user.press(getButton(/^Free text/));
+    await pressControl(/^Free text/);
     return app;
   }
 
-  test('says that the call is still running, and writes nothing', async () => {
-    const { services } = await renderCrashedCall();
+  test('reports that the call is still running', async () => {
+    await renderCrashedCall();
 
     expect(screen.getByText(/^Your call is still running/)).toBeOnTheScreen();
+  });
+
+  test('writes nothing', async () => {
+    const { services } = await renderCrashedCall();
+
     expect(services.storage.writtenKeys).toEqual([]);
   });
 
   test('returns to the call with its events', async () => {
-    const { user } = await renderCrashedCall();
+    await renderCrashedCall();
 
-    await user.press(getButton('Return to call'));
+    await pressControl('Return to call');
 
     expect(screen.getByLabelText('Shocks 1')).toBeOnTheScreen();
   });
@@ -54,20 +54,20 @@ describe('a sheet that fails to render during a call', () => {
   });
 
   test('lets the user end the call', async () => {
-    const { user } = await renderCrashedCall();
+    await renderCrashedCall();
 
-    await user.press(getButton('End call'));
-    await user.press(getButton('End call'));
+    await pressControl('End call');
+    await pressControl('End call');
 
     expect(getButton(/^Call 14:02.*2 events/)).toBeOnTheScreen();
   });
 });
 
 test('a screen that fails to render outside a call returns to Home', async () => {
-  const { user } = await renderApp();
-  await user.press(getButton('History'));
+  await renderApp();
+  await pressControl('History');
 
-  await user.press(getButton('Return to Home'));
+  await pressControl('Return to Home');
 
   expect(getButton(/^Start call/)).toBeOnTheScreen();
 });

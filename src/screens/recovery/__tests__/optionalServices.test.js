@@ -1,6 +1,5 @@
-import { act, screen } from '@testing-library/react-native';
-
 import { createFakeServices } from '../../../../dev/fakes';
+import { pressControl } from '../../../../dev/testing/controls';
 import { advanceTime, renderActiveCall } from '../../../../dev/testing/renderApp';
 
 const OPTIONAL_SERVICES = [
@@ -36,19 +35,19 @@ test.each([
 ])('events and CPR are logged while every optional service %s', async (_, fail, keptMethods) => {
   const services = createFailingServices(fail, keptMethods);
   const settings = { cycleSeconds: 30, metronomeOn: true };
-  const { user, readStoredEvents } = await renderActiveCall({
+  const { setAppActive, readStoredEvents } = await renderActiveCall({
     services,
     settings,
     buttons: ['Intubation'],
   });
 
-  await user.press(screen.getByRole('button', { name: /^Intubation/ }));
-  await user.press(screen.getByRole('tab', { name: /^CPR/ }));
-  await user.press(screen.getByRole('button', { name: /^Start CPR/ }));
-  await act(async () => services.appState.setIsActive(false));
-  await act(async () => services.appState.setIsActive(true));
+  await pressControl(/^Intubation/);
+  await pressControl(/^CPR/, 'tab');
+  await pressControl(/^Start CPR/);
+  await setAppActive(false);
+  await setAppActive(true);
   await advanceTime(31_000);
-  await user.press(screen.getByRole('button', { name: /^ROSC/ }));
+  await pressControl(/^ROSC/);
 
   const labels = (await readStoredEvents()).map((event) => event.label);
   expect(labels).toEqual(['Intubation', 'CPR started', 'Cycle ended', 'ROSC']);

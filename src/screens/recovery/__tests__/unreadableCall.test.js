@@ -1,10 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
+import { getButton, pressControl } from '../../../../dev/testing/controls';
 import { advanceTime, renderApp } from '../../../../dev/testing/renderApp';
 import { isCallKey } from '../../../storage/keys';
 
-const getButton = (name) => screen.getByRole('button', { name });
-const damageValue = (storage, key) => storage.values.set(key, '{');
+const failReads = (storage, key) => storage.unreadableKeys.add(key);
+const corruptValue = (storage, key) => storage.values.set(key, '{');
 
 function logEndedCall({ calls }) {
   calls.getState().startCall();
@@ -18,35 +19,53 @@ async function openFaultyCall(injectFault) {
   const { storage } = app.services;
   injectFault(storage, [...storage.values.keys()].find(isCallKey));
   storage.writtenKeys.length = 0;
-  await app.user.press(getButton(/^Call 14:02/));
+  await pressControl(/^Call 14:02/);
   await advanceTime(0);
   return { ...app, storage };
 }
 
-test('a damaged call is explained, and nothing is written', async () => {
-  const { storage } = await openFaultyCall(damageValue);
+test('a corrupt call is reported', async () => {
+  await openFaultyCall(corruptValue);
 
   expect(screen.getByText('Could not open this call')).toBeOnTheScreen();
+});
+
+test('opening a corrupt call writes nothing', async () => {
+  const { storage } = await openFaultyCall(corruptValue);
+
   expect(storage.writtenKeys).toEqual([]);
 });
 
+test('a call whose read fails is not shown as a call with no events', async () => {
+  await openFaultyCall(failReads);
+
+  expect(screen.queryByText('No events in this call')).not.toBeOnTheScreen();
+  expect(getButton('Retry')).toBeOnTheScreen();
+});
+
 test('Retry opens a call whose read failed once', async () => {
-  const { user, storage } = await openFaultyCall(({ unreadableKeys }, key) =>
-    unreadableKeys.add(key),
-  );
+  const { storage } = await openFaultyCall(failReads);
   storage.unreadableKeys.clear();
 
-  await user.press(getButton('Retry'));
+  await pressControl('Retry');
 
   expect(await screen.findByText('Liftoff')).toBeOnTheScreen();
 });
 
-test('deleting a damaged call removes it and returns to Home', async () => {
-  const { user, readStoredRecords } = await openFaultyCall(damageValue);
+test('deleting a corrupt call removes it from storage', async () => {
+  const { readStoredRecords } = await openFaultyCall(corruptValue);
 
-  await user.press(getButton('Delete call'));
-  await user.press(getButton('Delete'));
+  await pressControl('Delete call');
+  await pressControl('Delete');
 
   expect(await readStoredRecords()).toEqual([]);
+});
+
+test('deleting a corrupt call returns to Home', async () => {
+  await openFaultyCall(corruptValue);
+
+  await pressControl('Delete call');
+  await pressControl('Delete');
+
   expect(screen.getByText('No calls yet. Start a call to begin logging.')).toBeOnTheScreen();
 });

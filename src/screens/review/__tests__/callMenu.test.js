@@ -1,21 +1,22 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { getButton, pasteText, pressButtons } from '../../../../dev/testing/controls';
 import { renderActiveCall } from '../../../../dev/testing/renderApp';
 import { createButtonEntry } from '../../../domain/review/__tests__/fixtures';
-import { getRow, pressButtons, renderReview, typeText } from './renderReview';
+import { getRow, renderReview } from './renderReview';
 
 // The call runs from 09:00:00 to 10:00:00, with this event at 09:05:00.
 const ENTRIES = [createButtonEntry(300, 'Intubation')];
 
 async function saveLabel(text) {
   await pressButtons('More actions', 'Rename call');
-  typeText('Label', text);
+  await pasteText('Label', text);
   await pressButtons('Save');
 }
 
 async function saveCallTime(inputLabel, text) {
   await pressButtons('More actions', 'Edit call times');
-  typeText(inputLabel, text);
+  await pasteText(inputLabel, text);
   await pressButtons('Save');
 }
 
@@ -31,7 +32,7 @@ describe('Rename call', () => {
     expect(screen.getByRole('heading', { name: expectedLabel })).toBeOnTheScreen();
   });
 
-  test('an over-long label is refused and stays in the input', async () => {
+  test('an over-long label is rejected and stays in the input', async () => {
     await renderReview(ENTRIES);
 
     await saveLabel('x'.repeat(41));
@@ -111,10 +112,10 @@ describe('Delete call', () => {
 
     await pressButtons('More actions', 'Delete call', 'Delete call');
 
-    expect(screen.getByRole('button', { name: /^Start call/ })).toBeOnTheScreen();
+    expect(getButton(/^Start call/)).toBeOnTheScreen();
   });
 
-  test('cancelling keeps the call', async () => {
+  test('canceling keeps the call', async () => {
     const { readStoredRecords } = await renderReview(ENTRIES);
 
     await pressButtons('More actions', 'Delete call', 'Cancel');

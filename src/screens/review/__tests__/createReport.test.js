@@ -37,7 +37,7 @@ test.each([
   expect(html).not.toContain(MARKUP);
 });
 
-test('a call with no events says so', () => {
+test('a call with no events has an empty-timeline message', () => {
   expect(renderHtml([])).toContain('No events were logged in this call.');
 });
 

@@ -23,7 +23,7 @@ function getRowsByTitle(entries, { use24h = true, ...options } = {}) {
 test.each([
   ['dose total', (seconds) => createDoseEntry(seconds, 'Morphine', 2)],
   ['shock count', (seconds) => createCprEntry(seconds, 'shock')],
-])('a %s that includes a double tap says so', (_, createEntry) => {
+])('a %s that includes a double tap is marked as a possible duplicate', (_, createEntry) => {
   const entries = [createCprEntry(0, 'start'), createEntry(60), createEntry(61)];
 
   expect(Object.values(getRowsByTitle(entries)).flat(2)).toContain('Includes a possible duplicate');

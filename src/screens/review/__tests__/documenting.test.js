@@ -1,7 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { getButton, pressButtons, pressControl } from '../../../../dev/testing/controls';
 import { createButtonEntry, createDoseEntry } from '../../../domain/review/__tests__/fixtures';
-import { getRowLabels, pressButtons, pressControl, renderReview } from './renderReview';
+import { getRowLabels, renderReview } from './renderReview';
 
 const ENTRIES = [
   createButtonEntry(60, 'Patient contact'),
@@ -11,7 +12,7 @@ const ENTRIES = [
 ];
 
 function pressCheckbox(label) {
-  return pressControl('checkbox', `Documented: ${label}`);
+  return pressControl(`Documented: ${label}`, 'checkbox');
 }
 
 test('acceptance check 8: the header shows 2/4 after two of four events are marked', async () => {
@@ -28,12 +29,12 @@ test('acceptance check 8: the undocumented filter shows the other two events', a
   await pressCheckbox('Patient contact');
   await pressCheckbox('Ketamine');
 
-  await pressControl('radio', 'Undocumented, 2');
+  await pressControl('Undocumented, 2', 'radio');
 
   expect(getRowLabels()).toEqual(['IO access', 'Intubation']);
 });
 
-test('a mark survives a restart', async () => {
+test('a mark persists across a restart', async () => {
   const { restartApp } = await renderReview(ENTRIES);
   await pressCheckbox('Ketamine');
 
@@ -63,7 +64,7 @@ test('a double tap leaves the row marked', async () => {
 test('progress ignores the filter', async () => {
   await renderReview(ENTRIES);
 
-  await pressControl('radio', 'Meds');
+  await pressControl('Meds', 'radio');
 
   expect(screen.getByText('0/4 documented')).toBeOnTheScreen();
 });
@@ -71,7 +72,7 @@ test('progress ignores the filter', async () => {
 describe('under the undocumented filter', () => {
   async function markFirstRow(entries = ENTRIES) {
     const app = await renderReview(entries);
-    await pressControl('radio', /^Undocumented/);
+    await pressControl(/^Undocumented/, 'radio');
     fireEvent.press(screen.getAllByRole('checkbox')[0]);
     return app;
   }
@@ -91,7 +92,8 @@ describe('under the undocumented filter', () => {
     const { advanceTime } = await markFirstRow();
     await advanceTime(900);
 
-    await pressCheckbox('IO access');
+    fireEvent.press(screen.getByRole('checkbox', { name: 'Documented: IO access' }));
+    await advanceTime(900);
 
     expect(getRowLabels()).toHaveLength(4);
   });
@@ -108,7 +110,7 @@ describe('under the undocumented filter', () => {
 describe('Mark all shown', () => {
   test('marks only the events of the filter', async () => {
     const { readStoredEvents } = await renderReview(ENTRIES);
-    await pressControl('radio', 'Meds');
+    await pressControl('Meds', 'radio');
 
     await pressButtons('Mark all shown', 'Mark all');
 
@@ -116,7 +118,7 @@ describe('Mark all shown', () => {
     expect(documentedEvents).toMatchObject([{ label: 'Ketamine' }]);
   });
 
-  test('marks nothing when cancelled', async () => {
+  test('marks nothing when canceled', async () => {
     await renderReview(ENTRIES);
 
     await pressButtons('Mark all shown', 'Cancel');
@@ -127,6 +129,6 @@ describe('Mark all shown', () => {
   test('is disabled when every shown event is documented', async () => {
     await renderReview([createButtonEntry(60, 'IO access', { documented: true })]);
 
-    expect(screen.getByRole('button', { name: 'Mark all shown' })).toBeDisabled();
+    expect(getButton('Mark all shown')).toBeDisabled();
   });
 });

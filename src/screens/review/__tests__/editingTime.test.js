@@ -2,17 +2,18 @@ import { screen } from '@testing-library/react-native';
 
 import { createFakeServices } from '../../../../dev/fakes';
 import { createFakeClock } from '../../../../dev/fakes/clock';
+import { pasteText, pressButtons } from '../../../../dev/testing/controls';
 import { renderActiveCall } from '../../../../dev/testing/renderApp';
 import { createButtonEntry } from '../../../domain/review/__tests__/fixtures';
 import { MINUTE_MS } from '../../../domain/time';
-import { getRow, getRowLabels, pressButtons, renderReview, typeText } from './renderReview';
+import { getRow, getRowLabels, renderReview } from './renderReview';
 
 // The default call runs from 09:00:00 to 10:00:00, so this event is at 09:05:00.
 const INTUBATION = createButtonEntry(300, 'Intubation');
 
 async function saveTime(text) {
   await pressButtons('Edit Intubation');
-  typeText('Time', text);
+  await pasteText('Time', text);
   await pressButtons('Save');
 }
 
@@ -72,12 +73,19 @@ test('an edited time moves the row', async () => {
   expect(getRowLabels()).toEqual(['IO access', 'Intubation']);
 });
 
-test('editing the time of a documented row clears its mark and says so', async () => {
+test('editing the time of a documented row clears its checkbox', async () => {
   await renderReview([{ ...INTUBATION, documented: true }]);
 
   await saveTime('0910');
 
   expect(screen.getByRole('checkbox')).not.toBeChecked();
+});
+
+test('editing the time of a documented row reports that it is undocumented', async () => {
+  await renderReview([{ ...INTUBATION, documented: true }]);
+
+  await saveTime('0910');
+
   expect(screen.getByText(/marked undocumented again/)).toBeOnTheScreen();
 });
 

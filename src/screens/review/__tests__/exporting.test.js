@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
+import { getButton, pressButtons } from '../../../../dev/testing/controls';
 import { createDoseEntry } from '../../../domain/review/__tests__/fixtures';
-import { pressButtons, renderReview } from './renderReview';
+import { renderReview } from './renderReview';
 
 const ENTRIES = [createDoseEntry(60, 'Ketamine', 150)];
 
@@ -60,5 +61,5 @@ test('a second export is unavailable while the share sheet is open', async () =>
 
   await pressButtons('Print or share', 'Share PDF');
 
-  expect(screen.getByRole('button', { name: 'Print or share' })).toBeDisabled();
+  expect(getButton('Print or share')).toBeDisabled();
 });

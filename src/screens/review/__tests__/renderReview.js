@@ -1,7 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { advanceTime, renderApp } from '../../../../dev/testing/renderApp';
-import { DOUBLE_TAP_INTERVAL_MS } from '../../../domain/limits';
+import { getButton, pressButtons } from '../../../../dev/testing/controls';
+import { renderApp } from '../../../../dev/testing/renderApp';
 import { createRecord } from '../../../domain/review/__tests__/fixtures';
 
 /** Stores an ended call of `entries`, launches the app and opens that call from Home. */
@@ -15,21 +15,6 @@ export async function renderReview(entries, { callOptions, ...appOptions } = {})
   return app;
 }
 
-/** Presses a control, then waits until a sheet that it closed has gone. */
-export async function pressControl(role, name) {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await advanceTime(0);
-  await advanceTime(DOUBLE_TAP_INTERVAL_MS);
-}
-
-export async function pressButtons(...names) {
-  for (const name of names) await pressControl('button', name);
-}
-
-export function typeText(inputLabel, text) {
-  fireEvent.changeText(screen.getByLabelText(inputLabel), text);
-}
-
 /** Returns the event labels of the rendered timeline rows, in order. */
 export function getRowLabels() {
   return screen
@@ -38,5 +23,5 @@ export function getRowLabels() {
 }
 
 export function getRow(label) {
-  return screen.getByRole('button', { name: `Edit ${label}` });
+  return getButton(`Edit ${label}`);
 }

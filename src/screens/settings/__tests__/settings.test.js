@@ -1,22 +1,21 @@
 import { screen } from '@testing-library/react-native';
 
+import { getButton, pressControl } from '../../../../dev/testing/controls';
 import { renderApp } from '../../../../dev/testing/renderApp';
+import { seedCalls } from '../../../../dev/testing/seedCalls';
 import { DARK_PALETTE, LIGHT_PALETTE } from '../../../constants';
-import { seedCalls } from '../../history/__tests__/seedCalls';
-
-const getButton = (name) => screen.getByRole('button', { name });
 
 async function renderSettings(options) {
   const app = await renderApp(options);
-  if (options?.hasActiveCall) await app.user.press(getButton('Back'));
-  await app.user.press(getButton('Settings'));
+  if (options?.hasActiveCall) await pressControl('Back');
+  await pressControl('Settings');
   return app;
 }
 
 test('turning 24-hour time off persists and changes the times of calls', async () => {
-  const { user, restartApp } = await renderSettings({ arrange: seedCalls(['Trauma']) });
+  const { restartApp } = await renderSettings({ arrange: seedCalls(['Trauma']) });
 
-  await user.press(screen.getByRole('switch', { name: '24-hour time' }));
+  await pressControl('24-hour time', 'switch');
   await restartApp();
 
   expect(getButton(/^Trauma/)).toHaveAccessibleName(/Today 2:02 PM/);
@@ -54,30 +53,30 @@ describe('Delete all data', () => {
         seedCalls([{ label: 'Trauma', eventCount: 2 }])(stores);
       },
     });
-    await app.user.press(getButton('Delete all data'));
+    await pressControl('Delete all data');
     return app;
   }
 
   async function deleteAllData() {
     const app = await requestDeletion();
-    await app.user.press(getButton('Delete everything'));
+    await pressControl('Delete everything');
     await app.advanceTime(0);
     return app;
   }
 
   test('acceptance check 11: History is empty', async () => {
-    const { user } = await deleteAllData();
+    await deleteAllData();
 
-    await user.press(getButton('Back'));
-    await user.press(getButton('History'));
+    await pressControl('Back');
+    await pressControl('History');
 
     expect(screen.getByRole('heading', { name: 'No calls yet' })).toBeOnTheScreen();
   });
 
   test('acceptance check 11: one blank layout remains', async () => {
-    const { user } = await deleteAllData();
+    await deleteAllData();
 
-    await user.press(getButton(/^Layouts & Buttons/));
+    await pressControl(/^Layouts & Buttons/);
 
     expect(getButton(/columns/)).toHaveAccessibleName('My layout, 2 columns · no buttons yet');
   });
@@ -99,17 +98,17 @@ describe('Delete all data', () => {
   });
 
   test('keeps the calls on Cancel', async () => {
-    const { user, readStoredRecords } = await requestDeletion();
+    const { readStoredRecords } = await requestDeletion();
 
-    await user.press(getButton('Cancel'));
+    await pressControl('Cancel');
 
     expect(await readStoredRecords()).toHaveLength(1);
   });
 
   test('warns that the active call is deleted too', async () => {
-    const { user } = await renderSettings({ hasActiveCall: true });
+    await renderSettings({ hasActiveCall: true });
 
-    await user.press(getButton('Delete all data'));
+    await pressControl('Delete all data');
 
     expect(screen.getByText(/The call in progress is deleted too/)).toBeOnTheScreen();
   });

@@ -1,25 +1,26 @@
 import { screen } from '@testing-library/react-native';
 
+import { getButton, pressButtons, pressControl } from '../../../../dev/testing/controls';
 import { renderAppWithWatch } from './renderAppWithWatch';
 
 const END_CALL_BUTTONS = ['End call', 'End call', 'Back'];
 
-/** Ends the phone's call out of reach, between the watch's taps. Resolves on Home, reconnected. */
+/** Ends the phone's call while the link is unreachable, between the watch's taps. Resolves on Home, reconnected. */
 async function renderEndedCall({ hasTapBeforeEnd = false, hasTapAfterEnd = false }) {
   const app = await renderAppWithWatch({ hasActiveCall: true });
   await app.setReachable(false);
   if (hasTapBeforeEnd) await app.tapWatchButton();
-  await app.pressButtons(...END_CALL_BUTTONS);
+  await pressButtons(...END_CALL_BUTTONS);
   if (hasTapAfterEnd) await app.tapWatchButton();
   await app.setReachable(true);
   return app;
 }
 
 test('the notice of a late event opens the call that received it', async () => {
-  const { pressButtons, user } = await renderEndedCall({ hasTapBeforeEnd: true });
+  await renderEndedCall({ hasTapBeforeEnd: true });
   await pressButtons('Settings', /^Watch,/);
 
-  await user.press(screen.getByRole('button', { name: /^Call 14:02/ }));
+  await pressControl(/^Call 14:02/);
 
   expect(await screen.findByRole('checkbox', { name: 'Documented: Intubation' })).not.toBeChecked();
 });
@@ -33,7 +34,7 @@ test('a notice stays on Home across a restart', async () => {
 });
 
 test('a dismissed notice does not return', async () => {
-  const { pressButtons, restartApp } = await renderEndedCall({ hasTapBeforeEnd: true });
+  const { restartApp } = await renderEndedCall({ hasTapBeforeEnd: true });
 
   await pressButtons('Dismiss');
   await restartApp();
@@ -42,7 +43,7 @@ test('a dismissed notice does not return', async () => {
 });
 
 test('Merge into moves recovered events to the chosen call', async () => {
-  const { pressButtons, readStoredRecords } = await renderEndedCall({ hasTapAfterEnd: true });
+  const { readStoredRecords } = await renderEndedCall({ hasTapAfterEnd: true });
 
   await pressButtons('Merge into…', /^Call 14:02/, 'Merge');
 
@@ -53,8 +54,8 @@ test('Merge into moves recovered events to the chosen call', async () => {
   expect(screen.queryByText('Recovered from watch')).not.toBeOnTheScreen();
 });
 
-test('a cancelled merge changes nothing', async () => {
-  const { pressButtons, readStoredRecords } = await renderEndedCall({ hasTapAfterEnd: true });
+test('a canceled merge changes nothing', async () => {
+  const { readStoredRecords } = await renderEndedCall({ hasTapAfterEnd: true });
   const records = await readStoredRecords();
 
   await pressButtons('Merge into…', /^Call 14:02/, 'Cancel');
@@ -62,8 +63,8 @@ test('a cancelled merge changes nothing', async () => {
   expect(await readStoredRecords()).toEqual(records);
 });
 
-test('a merge that cannot read its calls says so', async () => {
-  const { pressButtons, services } = await renderEndedCall({ hasTapAfterEnd: true });
+test('a merge that cannot read its calls shows an error', async () => {
+  const { services } = await renderEndedCall({ hasTapAfterEnd: true });
   services.storage.setReadsFailing(true);
 
   await pressButtons('Merge into…', /^Call 14:02/, 'Merge');
@@ -72,19 +73,19 @@ test('a merge that cannot read its calls says so', async () => {
 });
 
 test('Keep separate removes the notice and keeps the recovered call', async () => {
-  const { pressButtons } = await renderEndedCall({ hasTapAfterEnd: true });
+  await renderEndedCall({ hasTapAfterEnd: true });
 
   await pressButtons('Keep separate');
 
   expect(screen.queryByText('1 watch event recovered')).not.toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: /^Recovered from watch/ })).toBeOnTheScreen();
+  expect(getButton(/^Recovered from watch/)).toBeOnTheScreen();
 });
 
 test('a double tap dismisses one notice', async () => {
-  const { user } = await renderEndedCall({ hasTapBeforeEnd: true, hasTapAfterEnd: true });
+  await renderEndedCall({ hasTapBeforeEnd: true, hasTapAfterEnd: true });
 
-  await user.press(screen.getByRole('button', { name: 'Keep separate' }));
-  await user.press(screen.getByRole('button', { name: 'Dismiss' }));
+  await pressControl('Keep separate');
+  await pressControl('Dismiss');
 
   expect(screen.getByText('1 watch event arrived late')).toBeOnTheScreen();
 });
@@ -94,11 +95,11 @@ test('an unreadable entry is reported on Active Call', async () => {
 
   await tapWatchButton({ title: 'Intubation', category: 'unknown' });
 
-  expect(screen.getByRole('button', { name: '1 watch entry could not be read' })).toBeOnTheScreen();
+  expect(getButton('1 watch entry could not be read')).toBeOnTheScreen();
 });
 
 test('merging the active call into an ended one returns to Home', async () => {
-  const { pressButtons, setReachable, startWatchCall } = await renderAppWithWatch();
+  const { setReachable, startWatchCall } = await renderAppWithWatch();
   await setReachable(false);
   await startWatchCall();
   await pressButtons(/^Start call/, ...END_CALL_BUTTONS);
@@ -107,5 +108,5 @@ test('merging the active call into an ended one returns to Home', async () => {
 
   await pressButtons('Merge into…', /^Call 14:02/, 'Merge');
 
-  expect(screen.getByRole('button', { name: /^Cardiac arrest/ })).toBeOnTheScreen();
+  expect(getButton(/^Cardiac arrest/)).toBeOnTheScreen();
 });

@@ -1,14 +1,15 @@
 import { screen } from '@testing-library/react-native';
 
+import { pasteText, pressButtons } from '../../../../dev/testing/controls';
 import { renderAppWithWatch } from './renderAppWithWatch';
 
-test('a watch event that arrives under an open sheet survives its Save', async () => {
+test('a watch event that arrives under an open sheet is kept after its Save', async () => {
   const app = await renderAppWithWatch({ hasActiveCall: true });
-  await app.pressButtons('Free text');
-  await app.user.paste(screen.getByLabelText('Event'), 'Diverted');
+  await pressButtons('Free text');
+  await pasteText('Event', 'Diverted');
   await app.tapWatchButton();
 
-  await app.pressButtons('Save');
+  await pressButtons('Save');
 
   expect(await app.readStoredEvents()).toMatchObject([
     { label: 'Intubation' },
@@ -18,12 +19,12 @@ test('a watch event that arrives under an open sheet survives its Save', async (
 
 test('saving an event that the watch has undone reports its removal', async () => {
   const app = await renderAppWithWatch({ hasActiveCall: true });
-  await app.pressButtons('Timeline');
+  await pressButtons('Timeline');
   await app.tapWatchButton();
-  await app.pressButtons('Edit Intubation');
+  await pressButtons('Edit Intubation');
   await app.undoWatchTap();
 
-  await app.pressButtons('Save');
+  await pressButtons('Save');
 
   expect(screen.getByText('This event has been removed from the call.')).toBeOnTheScreen();
 });

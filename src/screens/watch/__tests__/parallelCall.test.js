@@ -1,16 +1,17 @@
 import { screen } from '@testing-library/react-native';
 
+import { getButton, pressButtons, pressControl } from '../../../../dev/testing/controls';
 import { UNDO_TIMEOUT_MS } from '../../../domain/limits';
 import { renderAppWithWatch } from './renderAppWithWatch';
 
 const NOTICE_TITLE = 'The watch is in a separate call';
 
-/** Starts a call on each device out of reach. Resolves on Active Call, reconnected. */
+/** Starts a call on each device while they are unreachable. Resolves on Active Call, reconnected. */
 async function renderParallelCalls({ isWatchFirst = false } = {}) {
   const app = await renderAppWithWatch();
   await app.setReachable(false);
   if (isWatchFirst) await app.startWatchCall();
-  await app.pressButtons(/^Start call/);
+  await pressButtons(/^Start call/);
   if (!isWatchFirst) await app.startWatchCall();
   await app.tapWatchButton();
   await app.setReachable(true);
@@ -22,7 +23,7 @@ async function renderParallelCalls({ isWatchFirst = false } = {}) {
 }
 
 test('the notice does not block logging', async () => {
-  const { pressButtons, readStoredRecords } = await renderParallelCalls();
+  const { readStoredRecords } = await renderParallelCalls();
 
   await pressButtons(/^Intubation/);
 
@@ -30,18 +31,18 @@ test('the notice does not block logging', async () => {
 });
 
 test('the notice is available on the Events tab during CPR', async () => {
-  const { pressButtons, user, advanceTime } = await renderParallelCalls();
-  await user.press(screen.getByRole('tab', { name: 'CPR' }));
+  const { advanceTime } = await renderParallelCalls();
+  await pressControl('CPR', 'tab');
   await pressButtons('Start CPR');
 
-  await user.press(screen.getByRole('tab', { name: 'Events' }));
+  await pressControl('Events', 'tab');
   await advanceTime(UNDO_TIMEOUT_MS);
 
-  expect(screen.getByRole('button', { name: NOTICE_TITLE })).toBeOnTheScreen();
+  expect(getButton(NOTICE_TITLE)).toBeOnTheScreen();
 });
 
 test('Same patient moves the events of the watch into the call of the phone', async () => {
-  const { pressButtons, readStoredRecords } = await renderParallelCalls();
+  const { readStoredRecords } = await renderParallelCalls();
 
   await pressButtons(NOTICE_TITLE, 'Same patient: merge', 'Merge');
 
@@ -52,7 +53,7 @@ test('Same patient moves the events of the watch into the call of the phone', as
 });
 
 test('the sheet and the notice close once the notice is answered', async () => {
-  const { pressButtons } = await renderParallelCalls();
+  await renderParallelCalls();
 
   await pressButtons(NOTICE_TITLE, 'New patient: end the earlier call', 'End call');
 
@@ -65,7 +66,7 @@ test.each([
 ])(
   'New patient continues the later call, from the %s, on both devices',
   async (createdOn, options) => {
-    const { pressButtons, readActiveCall, getWatchCallId } = await renderParallelCalls(options);
+    const { readActiveCall, getWatchCallId } = await renderParallelCalls(options);
 
     await pressButtons(NOTICE_TITLE, 'New patient: end the earlier call', 'End call');
 
@@ -74,7 +75,7 @@ test.each([
 );
 
 test('the call of the watch can be continued after that of the phone has ended', async () => {
-  const { pressButtons, readActiveCall } = await renderParallelCalls();
+  const { readActiveCall } = await renderParallelCalls();
   await pressButtons('End call', 'End call', 'Back');
 
   await pressButtons('New patient: continue the watch call');
@@ -83,7 +84,7 @@ test('the call of the watch can be continued after that of the phone has ended',
 });
 
 test('the call of the watch can be ended after that of the phone', async () => {
-  const { pressButtons, getWatchCallId } = await renderParallelCalls();
+  const { getWatchCallId } = await renderParallelCalls();
   await pressButtons('End call', 'End call', 'Back');
 
   await pressButtons('End the watch call', 'End call');
@@ -94,22 +95,22 @@ test('the call of the watch can be ended after that of the phone', async () => {
 describe('a merge while the review of the watch call is open under Active Call', () => {
   async function mergeAboveReview() {
     const app = await renderParallelCalls();
-    await app.pressButtons('Back', /^Watch ·/, /^Call in progress/);
-    await app.pressButtons(NOTICE_TITLE, 'Same patient: merge', 'Merge');
+    await pressButtons('Back', /^Watch ·/, /^Call in progress/);
+    await pressButtons(NOTICE_TITLE, 'Same patient: merge', 'Merge');
     return app;
   }
 
   test('stays on Active Call', async () => {
     await mergeAboveReview();
 
-    expect(screen.getByRole('button', { name: 'End call' })).toBeOnTheScreen();
+    expect(getButton('End call')).toBeOnTheScreen();
   });
 
   test('makes Back skip the emptied call', async () => {
-    const { pressButtons } = await mergeAboveReview();
+    await mergeAboveReview();
 
     await pressButtons('Back');
 
-    expect(screen.getByRole('button', { name: /^Start call/ })).toBeOnTheScreen();
+    expect(getButton(/^Start call/)).toBeOnTheScreen();
   });
 });

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act } from '@testing-library/react-native';
 
 import { createFakeIdGenerator } from '../../../../dev/fakes/generateId';
 import { createFakeStorage } from '../../../../dev/fakes/storage';
@@ -33,13 +33,5 @@ export async function renderAppWithWatch(options) {
       runStep(() => getState().logButton(button, clock.getNowMs())),
     undoWatchTap: () => runStep(() => getState().undoLastTap()),
     getWatchCallId: () => getState().display.call?.id ?? null,
-
-    /** Presses each named button in turn. */
-    async pressButtons(...names) {
-      for (const name of names) {
-        await app.user.press(screen.getByRole('button', { name }));
-        await advanceTime(STEP_DURATION_MS);
-      }
-    },
   };
 }

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { getButton, pressButtons } from '../../../../dev/testing/controls';
 import { renderAppWithWatch } from './renderAppWithWatch';
 
 describe.each([
@@ -8,16 +9,16 @@ describe.each([
   ['None paired', 'No watch paired', (link) => link.setPaired(false)],
 ])('%s', (badge, title, change) => {
   test('Settings shows the status and the button count', async () => {
-    const { pressButtons, changeLink } = await renderAppWithWatch();
+    const { changeLink } = await renderAppWithWatch();
     await pressButtons('Settings');
 
     await changeLink(change);
 
-    expect(screen.getByRole('button', { name: `Watch, 1 button, ${badge}` })).toBeOnTheScreen();
+    expect(getButton(`Watch, 1 button, ${badge}`)).toBeOnTheScreen();
   });
 
   test('the status screen explains it', async () => {
-    const { pressButtons, changeLink } = await renderAppWithWatch();
+    const { changeLink } = await renderAppWithWatch();
     await changeLink(change);
 
     await pressButtons('Settings', /^Watch,/);
@@ -27,18 +28,18 @@ describe.each([
 });
 
 test('a reachable watch is not up to date until it acknowledges the config', async () => {
-  const { pressButtons, changeLink, restartApp } = await renderAppWithWatch();
+  const { changeLink, restartApp } = await renderAppWithWatch();
   await changeLink((link) => link.setFaults({ isDropping: true }));
   await restartApp();
 
   await pressButtons('Settings');
 
-  expect(screen.getByRole('button', { name: 'Watch, 1 button, Updating' })).toBeOnTheScreen();
+  expect(getButton('Watch, 1 button, Updating')).toBeOnTheScreen();
 });
 
 test('the status screen lists only the buttons marked for the watch', async () => {
   const buttons = ['Intubation', { label: 'Lift off', showOnWatch: false }];
-  const { pressButtons } = await renderAppWithWatch({ buttons });
+  await renderAppWithWatch({ buttons });
 
   await pressButtons('Settings', /^Watch,/);
 
@@ -46,8 +47,8 @@ test('the status screen lists only the buttons marked for the watch', async () =
   expect(screen.queryByText('Lift off')).not.toBeOnTheScreen();
 });
 
-test('a medication shortcut without a preset says where its amount is entered', async () => {
-  const { pressButtons } = await renderAppWithWatch({
+test('a medication shortcut without a preset states where its amount is entered', async () => {
+  await renderAppWithWatch({
     drugs: [{ name: 'Ketamine' }],
     buttons: [{ label: 'Ketamine', drugName: 'Ketamine' }],
   });
@@ -57,8 +58,8 @@ test('a medication shortcut without a preset says where its amount is entered', 
   expect(screen.getByText(/Enter the amount on the phone/)).toBeOnTheScreen();
 });
 
-test('without watch buttons the status screen says how to add one', async () => {
-  const { pressButtons } = await renderAppWithWatch({ buttons: [] });
+test('without watch buttons the status screen states how to add one', async () => {
+  await renderAppWithWatch({ buttons: [] });
 
   await pressButtons('Settings', /^Watch, No buttons/);
 
@@ -66,7 +67,7 @@ test('without watch buttons the status screen says how to add one', async () => 
 });
 
 test('Choose watch buttons opens the active layout', async () => {
-  const { pressButtons } = await renderAppWithWatch();
+  await renderAppWithWatch();
 
   await pressButtons('Settings', /^Watch,/, 'Choose watch buttons');
 

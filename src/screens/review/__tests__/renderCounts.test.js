@@ -1,12 +1,12 @@
 import { screen } from '@testing-library/react-native';
-
+import { pressControl } from '../../../../dev/testing/controls';
 import Checkbox from '../../../components/Checkbox';
 import {
   createButtonEntry,
   createCprEntry,
   createInfusionEntry,
 } from '../../../domain/review/__tests__/fixtures';
-import { getRowLabels, pressControl, renderReview } from './renderReview';
+import { getRowLabels, renderReview } from './renderReview';
 
 // Each render of a row renders its Checkbox once.
 jest.mock('../../../components/Checkbox', () => jest.fn(() => null));
@@ -24,10 +24,10 @@ test.each([
   ['ROSC', /^Undocumented/],
 ])('marking %s under the filter %s re-renders no other row', async (label, filterName) => {
   await renderReview(ENTRIES);
-  await pressControl('radio', filterName);
+  await pressControl(filterName, 'radio');
   Checkbox.mockClear();
 
-  await pressControl('checkbox', `Documented: ${label}`);
+  await pressControl(`Documented: ${label}`, 'checkbox');
 
   expect(Checkbox).toHaveBeenCalledTimes(1);
 });
@@ -43,7 +43,7 @@ test('a summary of 100 different events renders only its first rows', async () =
     Array.from({ length: 100 }, (_, index) => createButtonEntry(index, `Task ${index}`)),
   );
 
-  await pressControl('tab', 'Summary');
+  await pressControl('Summary', 'tab');
 
   expect(screen.getAllByText(/^Task \d+$/).length).toBeLessThan(30);
 });

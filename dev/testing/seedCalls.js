@@ -1,5 +1,5 @@
-import { createFreeTextDraft } from '../../../domain/events';
-import { MINUTE_MS } from '../../../domain/time';
+import { createFreeTextDraft } from '../../src/domain/events';
+import { MINUTE_MS } from '../../src/domain/time';
 
 /**
  * Returns an `arrange` function for renderApp that stores one ended call for each of `calls`,
