@@ -1,6 +1,8 @@
 const { defineConfig, globalIgnores } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
 const globals = require('globals');
+const fs = require('node:fs');
+const path = require('node:path');
 
 const TEST_FILES = ['**/__tests__/**', 'dev/testing/**', 'scripts/native/**'];
 
@@ -24,6 +26,17 @@ const LAYER_ZONES = Object.entries(LAYER_DEPENDENCIES).map(([layer, dependencies
   from: './src',
   except: [layer, ...dependencies, ...(layer === 'domain' ? [] : ['services/runBestEffort.js'])],
   message: `src/${layer} may import only: ${dependencies.join(', ') || 'itself'}.`,
+}));
+
+const FEATURE_NAMES = fs.readdirSync(path.join(__dirname, 'src/screens'));
+
+const FEATURE_ZONES = FEATURE_NAMES.map((feature) => ({
+  target: [
+    './wear',
+    ...FEATURE_NAMES.filter((name) => name !== feature).map((name) => `./src/screens/${name}`),
+  ],
+  from: [`./src/screens/${feature}/components`, `./src/screens/${feature}/hooks`],
+  message: 'Move a part that two features use to src/components or src/hooks.',
 }));
 
 const DEV_ZONE = {
@@ -63,7 +76,10 @@ module.exports = defineConfig([
     files: ['{src,wear}/**/*.js', 'App.js', 'index.js'],
     ignores: TEST_FILES,
     rules: {
-      'import/no-restricted-paths': ['error', { zones: [...LAYER_ZONES, DEV_ZONE] }],
+      'import/no-restricted-paths': [
+        'error',
+        { zones: [...LAYER_ZONES, ...FEATURE_ZONES, DEV_ZONE] },
+      ],
       'no-restricted-syntax': [
         'error',
         { selector: CLOCK_READ_SELECTORS.join(), message: 'Read the time from the clock service.' },

@@ -9,6 +9,7 @@ import PrintPreview from './panel/PrintPreview';
 import useSampleDataLoader from './sampleData/useSampleDataLoader';
 
 const MIN_PANEL_WINDOW_WIDTH = 860;
+const WORKSPACE_COLOR = '#C9CED6';
 
 const services = createBrowserServices();
 const isPanelEnabled = new URLSearchParams(window.location.search).get('panel') !== '0';
@@ -38,7 +39,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: 40,
     padding: 12,
-    backgroundColor: '#C9CED6',
+    backgroundColor: WORKSPACE_COLOR,
   },
   phone: { width: 390, height: '100%', maxHeight: 844, borderRadius: 18, overflow: 'hidden' },
 });

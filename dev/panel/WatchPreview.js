@@ -6,6 +6,8 @@ import { generateId } from '../../src/services/generateId';
 import WatchApp from '../../wear/WatchApp';
 import { createFakeWatchServices } from '../fakes/watchServices';
 
+const BEZEL_COLOR = '#2B2D31';
+
 // The phone app owns localStorage, and Delete all data removes every key in it.
 const watchStorage = {
   readValue: async (key) => window.sessionStorage.getItem(key),
@@ -33,6 +35,6 @@ export default function WatchPreview({ link, diameter }) {
 }
 
 const styles = StyleSheet.create({
-  bezel: { padding: 10, borderRadius: '50%', backgroundColor: '#2B2D31' },
+  bezel: { padding: 10, borderRadius: '50%', backgroundColor: BEZEL_COLOR },
   screen: { borderRadius: '50%', overflow: 'hidden' },
 });

@@ -19,7 +19,7 @@ const MIN_TABLET_HEIGHT = 1000;
 const MIN_WIDE_TILE_WIDTH = 100;
 
 /**
- * The face of an EventButton in a grid of `columns`; the caller makes it pressable. Its lower
+ * The tile of an EventButton in a grid of `columns`; the caller makes it pressable. Its lower
  * corner shows `statusText` or `statusIcon`.
  */
 export default function EventTile({ button, columns, statusText, statusIcon }) {
@@ -32,7 +32,7 @@ export default function EventTile({ button, columns, statusText, statusIcon }) {
   const fontSize = getLabelFontSize(button.label, metrics, labelScale);
   const isMinSize = fontSize === MIN_FONT_SIZE;
   const isNarrow = metrics.width < MIN_WIDE_TILE_WIDTH;
-  // A narrow tile has room for either the icon or a status with a count.
+  // A narrow tile fits either the icon or a status with a count.
   const hasIcon = !(isNarrow && statusText?.length > 'HH:mm'.length);
   const labelStyle = {
     fontSize,

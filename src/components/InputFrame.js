@@ -12,16 +12,10 @@ export default function InputFrame({
   hasError = false,
   style,
   inputStyle,
-  onBlur,
   ...inputProps
 }) {
   const styles = useStyleSheet(createStyles);
   const [isFocused, setIsFocused] = useState(false);
-
-  function handleBlur() {
-    setIsFocused(false);
-    onBlur?.();
-  }
 
   return (
     <View style={[styles.frame, isFocused && styles.focused, hasError && styles.invalid, style]}>
@@ -29,7 +23,7 @@ export default function InputFrame({
       <AppTextInput
         aria-invalid={hasError}
         onFocus={() => setIsFocused(true)}
-        onBlur={handleBlur}
+        onBlur={() => setIsFocused(false)}
         style={[styles.input, inputStyle]}
         {...inputProps}
       />

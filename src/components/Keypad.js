@@ -15,8 +15,8 @@ const KEY_ROWS = [
 ];
 
 const KEY_NAMES = {
-  '.': MESSAGES.medications.sheet.decimalPoint,
-  backspace: MESSAGES.medications.sheet.backspace,
+  '.': MESSAGES.common.keypad.decimalPoint,
+  backspace: MESSAGES.common.keypad.backspace,
 };
 
 export default function Keypad({ isIntegerOnly = false, onKeyPress }) {

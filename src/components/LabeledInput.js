@@ -9,7 +9,7 @@ import ReminderHint from './ReminderHint';
 
 /**
  * A text input with its label, error and optional identifying-data reminder. `maxLength` only
- * drives the counter: longer text is kept, for the form to refuse with a message.
+ * drives the counter: longer text is kept, for the form to reject with a message.
  */
 export default function LabeledInput({
   label,

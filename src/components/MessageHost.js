@@ -10,7 +10,7 @@ import Snackbar from './Snackbar';
 const MESSAGE_TIMEOUT_MS = 5000;
 
 /**
- * Shows the message of showMessage. Touches pass through it, so it lies over the header, where it
+ * Shows the message of showMessage. Touches pass through it, and it covers the header, where it
  * hides no control that logs or documents an event.
  */
 export default function MessageHost() {

@@ -3,6 +3,7 @@ import { RADIUS, SPACING, TARGET_SIZE } from '../constants';
 import useAnnouncement from '../hooks/useAnnouncement';
 import useKeypadMetrics from '../hooks/useKeypadMetrics';
 import usePalette from '../hooks/usePalette';
+import { MESSAGES } from '../i18n';
 import AppText from './AppText';
 import AppTextInput from './AppTextInput';
 
@@ -43,7 +44,7 @@ export default function QuantityDisplay({ label, field, caption, error, width, o
           aria-invalid={Boolean(error)}
           value={field.text}
           onChangeText={onChangeText}
-          placeholder="–"
+          placeholder={MESSAGES.common.keypad.placeholder}
           showSoftInputOnFocus={false}
           selectTextOnFocus
           allowFontScaling={false}

@@ -5,7 +5,7 @@ import useTimeout from '../hooks/useTimeout';
 import { SHEET_ANIMATION_MS, SheetContext } from './sheetContext';
 
 /**
- * Mounts the open sheet until it has slid out. A closing sheet also captures the touches that were
+ * Mounts the open sheet until it has animated out. A closing sheet also captures the touches that were
  * queued before it closed, so Save runs once however busy the JavaScript thread was.
  */
 export default function SheetHost() {

@@ -16,7 +16,7 @@ const SEVERITY_ICONS = {
 
 /**
  * A brief message with an optional action. With `detail` it has at most three lines: `title`,
- * `value` and `detail`, which yields its line to a long `value`.
+ * `value` and `detail`, which a two-line `value` truncates.
  */
 export default function Snackbar({ severity, title, value, detail, actionLabel, onAction, style }) {
   const styles = useStyleSheet(createStyles);

@@ -12,7 +12,7 @@ import OptionButton from './OptionButton';
 const TIME_STEPS_MS = [-5 * MINUTE_MS, -MINUTE_MS, -10 * SECOND_MS, 10 * SECOND_MS, MINUTE_MS];
 
 /** Edits `input`, from useTimeInput, by steps or by typing. `children` follow the error. */
-export default function TimeField({ label, input, hint, error = input.error, children }) {
+export default function TimeField({ label, input, hint, children }) {
   const trailing = (
     <View style={styles.trailing}>
       <AppText variant="caption" color="onSurfaceMuted" isFixedSlot style={styles.hint}>
@@ -29,14 +29,14 @@ export default function TimeField({ label, input, hint, error = input.error, chi
         value={input.text}
         onChangeText={input.setText}
         onSubmitEditing={() => input.commitTime()}
-        hasError={Boolean(error)}
+        hasError={Boolean(input.error)}
         inputMode="numeric"
         selectTextOnFocus
         maxFontSizeMultiplier={MAX_FONT_SCALE.fixedSlot}
         inputStyle={styles.input}
         trailing={trailing}
       />
-      <ErrorText text={error} />
+      <ErrorText text={input.error} />
       {children}
       <View style={styles.steps}>
         {TIME_STEPS_MS.map((stepMs) => (

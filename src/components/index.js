@@ -1,6 +1,5 @@
 export { default as AppFrame } from './AppFrame';
 export { default as AppText } from './AppText';
-export { default as AppTextInput } from './AppTextInput';
 export { default as Badge } from './Badge';
 export { default as Button } from './Button';
 export { default as CallRow } from './CallRow';

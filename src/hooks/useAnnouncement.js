@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
-/** Has the screen reader speak `text` whenever it changes to a non-empty value. */
+/** Announces `text` to screen readers whenever it changes to a non-empty value. */
 export default function useAnnouncement(text) {
   useEffect(() => {
     if (text) AccessibilityInfo.announceForAccessibility(text);

@@ -41,8 +41,8 @@ function createRequests({ session, soundOn }, nowMs) {
   if (!session) return [];
   return getNotificationSchedule(session, nowMs).map(({ id, cycleNumber, fireAtMs }) => ({
     id,
-    title: MESSAGES.cpr.notification.title(cycleNumber),
-    body: MESSAGES.cpr.notification.body(cycleNumber),
+    title: MESSAGES.cpr.notification.formatTitle(cycleNumber),
+    body: MESSAGES.cpr.notification.formatBody(cycleNumber),
     fireAtMs,
     hasSound: soundOn,
   }));

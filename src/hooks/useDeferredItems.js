@@ -6,7 +6,7 @@ import useTimeout from './useTimeout';
 
 const MIN_ROW_HEIGHT = TARGET_SIZE.gloved;
 
-// BottomSheet can fail to open on a busy JavaScript thread, so this outlasts its animation.
+// BottomSheet can fail to open on a busy JavaScript thread, so this delay exceeds its animation.
 const DEFERRAL_MS = 250;
 
 /**

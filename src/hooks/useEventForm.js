@@ -32,8 +32,8 @@ export default function useEventForm(target) {
   const getBounds = () => getCallBounds(getRecord().call, clock.getNowMs());
   const [initialMs] = useState(() => getInitialTimeMs(target, getBounds()));
   const timeFormat = useTimeFormat(call);
-  const validate = (timeMs) => validateTimeInBounds(timeMs, getBounds());
-  const time = useTimeInput({ initialMs, getBounds, timeFormat, validate });
+  const validateTime = (timeMs) => validateTimeInBounds(timeMs, getBounds());
+  const time = useTimeInput({ initialMs, getBounds, timeFormat, validateTime });
 
   const initialNote = event?.note ?? '';
   const [note, setNote] = useState(initialNote);
@@ -60,8 +60,8 @@ export default function useEventForm(target) {
     }
   }
 
-  /** Saves `draft` with the shared fields and closes the sheet. Returns false if refused. */
-  function save(draft) {
+  /** Saves `draft` with the shared fields and closes the sheet. Returns false if rejected. */
+  function saveDraft(draft) {
     const committedTime = time.commitTime();
     if (committedTime.error || parsedNote.error) return false;
 
@@ -102,7 +102,7 @@ export default function useEventForm(target) {
     time.commitTime();
   }
 
-  function confirmDelete() {
+  function confirmDeletion() {
     showDialog({
       icon: 'trash-outline',
       title: MESSAGES.eventEntry.deleteTitle,
@@ -136,10 +136,10 @@ export default function useEventForm(target) {
     isDirty: time.isDirty || note !== initialNote,
     /** The time or note error, for a sheet that shows those fields in a separate pane. */
     detailsError: time.error ?? noteError,
-    /** The store's refusal of the last save. */
+    /** The store's error for the last saveDraft. */
     error: saveError && formatError(saveError, timeFormat),
-    save,
-    confirmDelete: mode === 'edit' ? confirmDelete : undefined,
+    saveDraft,
+    confirmDeletion: mode === 'edit' ? confirmDeletion : undefined,
   };
 }
 

@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { runBestEffort } from '../services/runBestEffort';
 import useServices from './useServices';
 
-/** Holds the screen on while `isEnabled`. */
+/** Keeps the screen awake while `isEnabled`. */
 export default function useKeepAwake(isEnabled) {
   const { keepAwake } = useServices();
 

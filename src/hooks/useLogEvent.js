@@ -3,7 +3,7 @@ import { useCallback } from 'react';
 import { formatError } from '../i18n';
 import { useStores } from './useStores';
 
-/** Returns `(draft, tapTimeMs) => Result<event>` for one-tap controls. It shows any refusal. */
+/** Returns `(draft, tapTimeMs) => Result<event>` for one-tap controls. It shows any error. */
 export default function useLogEvent() {
   const { calls, overlays } = useStores();
 

@@ -6,10 +6,10 @@ import { parseTimeInput } from '../domain/timeInput';
 import { formatError } from '../i18n';
 
 /**
- * Holds the state of a TimeField. `getBounds()` returns the range in which a typed time finds its
- * date. `validate(timeMs)` returns a Result and is skipped while the time equals initialMs.
+ * Holds the state of a TimeField. `getBounds()` returns the range that resolves a typed time to a
+ * date. `validateTime(timeMs)` returns a Result and is skipped while the time equals initialMs.
  */
-export default function useTimeInput({ initialMs, getBounds, timeFormat, validate = accept }) {
+export default function useTimeInput({ initialMs, getBounds, timeFormat, validateTime = accept }) {
   const [timeMs, setTimeMs] = useState(initialMs);
   const [typedText, setTypedText] = useState(null);
   const [error, setError] = useState(null);
@@ -28,7 +28,7 @@ export default function useTimeInput({ initialMs, getBounds, timeFormat, validat
     }
     const isUnchanged = floorToSecond(parsed.value + stepMs) === floorToSecond(initialMs);
     const nextMs = isUnchanged ? initialMs : parsed.value + stepMs;
-    const result = isUnchanged ? accept(nextMs) : validate(nextMs);
+    const result = isUnchanged ? accept(nextMs) : validateTime(nextMs);
     setTimeMs(nextMs);
     setTypedText(null);
     setError(result.error ?? null);

@@ -11,7 +11,6 @@ export default {
   noEvents: 'Your last five events will appear here.',
   fromWatch: 'From watch',
   holdHint: 'Hold a button to add a note or change its time.',
-  logWithDetails: 'Log with a note or time',
   undo: 'Undo',
   removed: 'Removed',
   duplicateRemoved: 'Duplicate removed',
@@ -23,6 +22,5 @@ export default {
   formatInactivity: (hours) => `No entry for ${hours} h. New patient?`,
   formatLogged: (clockTime) => `Logged ${clockTime}`,
   formatLastEvent: (title) => `Last: ${title}`,
-  formatUsageCount: (count) => `×${count}`,
   formatSpokenUsage: (count, time) => `Logged ${formatCount(count, 'time')}, last at ${time}`,
 };

@@ -31,6 +31,7 @@ export default {
   discardMessage: 'It has not been saved.',
   discard: 'Discard',
   keepEditing: 'Keep editing',
+  keypad: { decimalPoint: 'Decimal point', backspace: 'Backspace', placeholder: '–' },
   categories: {
     procedure: 'Procedure',
     intervention: 'Intervention',

@@ -66,7 +66,6 @@ export default {
   duringCprOnly: 'During CPR only',
   joulesMissing: 'No joules entered',
   formatLastValue: (value) => `Last ${value}`,
-  formatDoseCount: (count) => `×${count}`,
 
   otherJoules: 'Other…',
   shockEnergy: 'Shock energy',
@@ -82,7 +81,7 @@ export default {
   idleHint: 'Cues at 10 s left and at the end of each cycle',
   formatStarted: (time) => `CPR started ${time}`,
   formatFirstRhythm: (rhythm) => `first rhythm ${RHYTHM_NAMES[rhythm]}`,
-  formatOutcome: { rosc: (time) => `ROSC ${time}`, idle: (time) => `stopped ${time}` },
+  formatOutcome: (state, time) => (state === 'rosc' ? `ROSC ${time}` : `stopped ${time}`),
   clockBehind: 'The device clock moved back. The timer and cues are on hold; logging still works.',
   inactivity: {
     question: 'No entry for an hour. Is CPR still running?',
@@ -95,10 +94,8 @@ export default {
     message: 'This ends the arrest without ROSC. The call stays open.',
   },
 
-  cues: {
-    warning: (cycleNumber) => `10 s left in cycle ${cycleNumber}`,
-    cycleEnd: (cycleNumber) => `Cycle ${cycleNumber} ended`,
-  },
+  formatCue: ({ kind, cycleNumber }) =>
+    kind === 'warning' ? `10 s left in cycle ${cycleNumber}` : `Cycle ${cycleNumber} ended`,
 
   eventSheet: {
     addTitle: 'Add CPR event',
@@ -129,8 +126,8 @@ export default {
   },
 
   notification: {
-    title: (cycleNumber) => `CPR cycle ${cycleNumber} ended`,
-    body: (cycleNumber) => `The timer is running cycle ${cycleNumber + 1}.`,
+    formatTitle: (cycleNumber) => `CPR cycle ${cycleNumber} ended`,
+    formatBody: (cycleNumber) => `The timer is running cycle ${cycleNumber + 1}.`,
     audibleChannel: 'CPR cycle end',
     vibrationChannel: 'CPR cycle end, sound off',
   },

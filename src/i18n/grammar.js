@@ -5,6 +5,11 @@ export function formatCount(count, singular, plural = `${singular}s`) {
   return `${formatQuantity(count)} ${count === 1 ? singular : plural}`;
 }
 
+/** Returns "×3". */
+export function formatRepeatCount(count) {
+  return `×${count}`;
+}
+
 /** Returns "A", "A and B" or "A, B and C". */
 export function formatList(items) {
   return items.length > 1 ? `${items.slice(0, -1).join(', ')} and ${items.at(-1)}` : items.join('');

@@ -7,7 +7,7 @@ import {
   formatRateChange,
 } from '../domain/medications/format';
 import eventEntry from './eventEntry';
-import { formatCount, joinDetails } from './grammar';
+import { formatCount, formatRepeatCount, joinDetails } from './grammar';
 
 const AMOUNT_NOT_ENTERED = 'Amount not entered';
 const ALREADY_RUNNING = 'Already running';
@@ -43,6 +43,17 @@ function isAlreadyRunning(event) {
   return event.kind === 'infusionStart' && event.isPriorToCare;
 }
 
+/** Returns the text that precedes the relative time of the last rate event. */
+function describeLastChange({ rateEvents, lastRateEvent }) {
+  const previous = rateEvents.at(-2);
+  if (previous?.rateUnit === lastRateEvent.rateUnit) {
+    return `${formatQuantity(previous.rate)} → ${formatQuantity(lastRateEvent.rate)} ·`;
+  }
+  if (previous) return `${formatRateChange(previous, lastRateEvent)} ·`;
+  if (lastRateEvent.kind === 'titrate') return 'Titrated';
+  return lastRateEvent.isPriorToCare ? `${ALREADY_RUNNING} ·` : 'Started';
+}
+
 export default {
   kinds: KIND_LABELS,
   fields: { amount: 'Amount', rate: 'Rate', unit: 'Unit', rateUnit: 'Rate unit', route: 'Route' },
@@ -51,7 +62,7 @@ export default {
   epinephrine: 'Epinephrine',
   getPriorToCareLabel: (kind) =>
     kind === 'infusionStart' ? ALREADY_RUNNING : eventEntry.priorToCare,
-  drugCount: (count) => (count === 0 ? 'None yet' : formatCount(count, 'medication')),
+  formatDrugCount: (count) => (count === 0 ? 'None yet' : formatCount(count, 'medication')),
 
   describeEvent(event, previousRateEvent) {
     const title = isAlreadyRunning(event) ? ALREADY_RUNNING : EVENT_TITLES[event.kind];
@@ -64,6 +75,8 @@ export default {
     if (event.kind !== 'infusionStart') return values;
     return `${isAlreadyRunning(event) ? 'running' : 'started'} ${values}`;
   },
+
+  describeLastChange,
 
   describeTotal({ amounts, missingAmountCount }) {
     if (amounts.length === 0) return AMOUNT_NOT_ENTERED;
@@ -78,14 +91,12 @@ export default {
     logMedication: 'Log medication',
     emptyTitle: 'No medications logged',
     emptyMessage: 'Doses and running infusions appear here, ready to repeat, titrate or stop.',
-    started: 'Started',
-    titrated: 'Titrated',
     restart: 'Restart',
     repeat: 'Repeat',
     logDose: 'Log dose',
     enterAmount: 'Enter amount',
     formatRepeatedTotal: (doseCount, total, isComplete) =>
-      joinDetails(`×${doseCount}`, isComplete ? `${total} total` : total),
+      joinDetails(formatRepeatCount(doseCount), isComplete ? `${total} total` : total),
     formatLastRate: (rate) => `Was ${rate}`,
     formatPriorTotal: (total) => `${eventEntry.priorToCare}: ${total}`,
   },
@@ -95,8 +106,6 @@ export default {
     timeAndNote: 'Time and note',
     next: 'Next',
     stopTitle: 'Stop this infusion',
-    decimalPoint: 'Decimal point',
-    backspace: 'Backspace',
     fromEarlierCall: 'From an earlier call',
     fromPreset: 'This button’s one-tap dose',
     notRunning: 'Not running at this time',

@@ -9,7 +9,7 @@ export default {
 
   documented: 'documented',
   progressLabel: 'Charting progress',
-  remainingCount: (count) => `${count} to go`,
+  formatRemainingCount: (count) => `${count} to go`,
   allDocumented: 'All done',
   filterLabel: 'Filter',
   filters: { all: 'All', undocumented: 'Undocumented', meds: 'Meds', cpr: 'CPR' },
@@ -20,8 +20,8 @@ export default {
     possibleDuplicate: 'Possible duplicate',
     fromWatch: 'From watch',
   },
-  checkboxLabel: (label) => `Documented: ${label}`,
-  editLabel: (label) => `Edit ${label}`,
+  formatCheckboxLabel: (label) => `Documented: ${label}`,
+  formatEditLabel: (label) => `Edit ${label}`,
   emptyStates: {
     all: { title: 'No events in this call', message: 'Missed something? Add it with its time.' },
     undocumented: { title: 'Everything is documented', message: 'Nothing is left to chart.' },
@@ -35,7 +35,7 @@ export default {
 
   markAll: {
     action: 'Mark all shown',
-    title: (count) => `Mark ${formatCount(count, 'event')} as documented?`,
+    formatTitle: (count) => `Mark ${formatCount(count, 'event')} as documented?`,
     message: 'Do this only when everything shown is in the patient care report.',
     confirm: 'Mark all',
   },
@@ -58,7 +58,7 @@ export default {
     action: 'Edit call times',
     start: 'Start',
     end: 'End',
-    hint: (lastEventTime) => `The last event was at ${lastEventTime}.`,
+    formatHint: (lastEventTime) => `The last event was at ${lastEventTime}.`,
   },
 
   activeCallDeletion: {
@@ -82,32 +82,31 @@ export default {
     otherEvents: 'Other events',
     priorToCare: 'Before our care',
 
-    started: (time, rate) => `Started ${time} at ${rate}`,
-    alreadyRunning: (time, rate) => `Already running at ${rate}, noted ${time}`,
-    firstLogged: (time, rate) => `First logged ${time} at ${rate}`,
-    highest: (rates) => `Highest ${rates}`,
-    stoppedAt: (time, rate) => `Stopped ${time} at ${rate}`,
+    formatStarted: (time, rate) => `Started ${time} at ${rate}`,
+    formatAlreadyRunning: (time, rate) => `Already running at ${rate}, noted ${time}`,
+    formatFirstLogged: (time, rate) => `First logged ${time} at ${rate}`,
+    formatHighest: (rates) => `Highest ${rates}`,
+    formatStopped: (time, rate) => `Stopped ${time} at ${rate}`,
     stopped: 'Stopped',
     running: 'Running',
     runningAtCallEnd: 'Running at call end',
-    repeatCount: (count) => `×${count}`,
     // Beside a total, "×3" would read as three doses of that size.
-    doseCount: (count) => `Total of ${count} doses`,
+    formatDoseCount: (count) => `Total of ${count} doses`,
     includesDuplicate: 'Includes a possible duplicate',
-    noted: (time) => `noted ${time}`,
-    last: (value) => `last ${value}`,
-    occurrence: (time, detail) => (detail ? `${time} (${detail})` : time),
+    formatNoted: (time) => `noted ${time}`,
+    formatLast: (value) => `last ${value}`,
+    formatOccurrence: (time, detail) => (detail ? `${time} (${detail})` : time),
 
-    arrest: (startTime, endTime) =>
+    formatArrestTitle: (startTime, endTime) =>
       endTime ? `CPR ${startTime}–${endTime}` : `CPR from ${startTime}`,
     firstRhythm: 'First rhythm',
     shocks: 'Shocks',
-    first: (time) => `First ${time}`,
-    priorCount: (count) => `Includes ${count} before our care`,
+    formatFirst: (time) => `First ${time}`,
+    formatPriorCount: (count) => `Includes ${count} before our care`,
     firstEpinephrine: 'First epinephrine',
     cprTime: 'CPR time',
     // Among clock times, "06:14" would read as one.
-    cprDuration: (durationMs) =>
+    formatCprDuration: (durationMs) =>
       `${Math.floor(durationMs / MINUTE_MS)} min ${Math.floor((durationMs % MINUTE_MS) / SECOND_MS)} s`,
     outcome: 'Outcome',
     outcomes: { rosc: 'ROSC', stopped: 'CPR stopped' },
@@ -122,9 +121,10 @@ export default {
     duration: 'Duration',
     timeZone: 'Times in',
     documented: 'Documented',
-    created: (time) => `Created ${time}`,
-    startedOn: (date) => `Started ${date}`,
-    timelinePart: (number, count) => (count > 1 ? `Timeline, ${number} of ${count}` : 'Timeline'),
+    formatCreated: (time) => `Created ${time}`,
+    formatStartDate: (date) => `Started ${date}`,
+    formatTimelineTitle: (number, count) =>
+      count > 1 ? `Timeline, ${number} of ${count}` : 'Timeline',
     columns: ['Time', 'Offset', 'Event', 'Details', 'Documented'],
     yes: 'Yes',
     noEvents: 'No events were logged in this call.',

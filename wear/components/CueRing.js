@@ -18,7 +18,7 @@ export default function CueRing() {
   const palette = usePalette();
   const session = useEndpointStore((state) => state.display.cprSession);
   const cue = useClockStore(useShallow(({ nowMs }) => findRingCue(session, nowMs)));
-  const cueText = cue && MESSAGES.cpr.cues[cue.kind](cue.cycleNumber);
+  const cueText = cue && MESSAGES.cpr.formatCue(cue);
   useAnnouncement(cueText);
   if (!cue) return null;
 

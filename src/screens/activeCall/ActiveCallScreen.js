@@ -19,7 +19,7 @@ const TAB_PANELS = { events: EventsTab, meds: MedsTab, cpr: CprPanel };
 export default function ActiveCallScreen() {
   const call = useCallStore(selectActiveCall);
 
-  // The screen outlives its call for the duration of the closing transition.
+  // An ended call's screen stays mounted during its closing transition.
   return call ? <ActiveCall key={call.id} call={call} /> : <ScreenContainer />;
 }
 

@@ -41,7 +41,7 @@ function CueFrame({ cue }) {
   const insets = useSafeAreaInsets();
   const { icon, color, fill } = CUE_APPEARANCE[cue.kind];
   const fillColor = palette[fill];
-  const text = MESSAGES.cpr.cues[cue.kind](cue.cycleNumber);
+  const text = MESSAGES.cpr.formatCue(cue);
   useAnnouncement(text);
 
   return (

@@ -58,8 +58,8 @@ export default function CprEventSheet({
   function saveEvent() {
     const { value: values, error } = parseValues(fields);
     if (error) setFieldError(formatError(error));
-    else if (event) form.save(values);
-    else form.save(createCprDraft(action, { ...values, cycleSeconds: getCycleSeconds() }));
+    else if (event) form.saveDraft(values);
+    else form.saveDraft(createCprDraft(action, { ...values, cycleSeconds: getCycleSeconds() }));
   }
 
   return (
@@ -67,7 +67,7 @@ export default function CprEventSheet({
       {...(event ? ACTION_APPEARANCE[action] : { icon: 'heart', tone: 'red' })}
       title={event?.label ?? title}
       subtitle={event?.cycleNumber > 0 ? MESSAGES.cpr.formatCycle(event.cycleNumber) : null}
-      onDelete={form.confirmDelete}
+      onDelete={form.confirmDeletion}
       deleteLabel={MESSAGES.eventEntry.deleteEvent}
       isDirty={form.isDirty || fields !== initialFields}
       error={form.error}

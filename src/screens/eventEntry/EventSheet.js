@@ -38,7 +38,7 @@ export default function EventSheet({ target, button }) {
   function saveEvent() {
     const draft = createDraft();
     if (draft.error) setTextError(formatError(draft.error));
-    else form.save(draft.value);
+    else form.saveDraft(draft.value);
   }
 
   return (
@@ -48,7 +48,7 @@ export default function EventSheet({ target, button }) {
       icon={isFreeText ? 'create-outline' : CATEGORY_ICONS[category]}
       tone={getToneName(color)}
       isDirty={form.isDirty || text !== initialText}
-      onDelete={form.confirmDelete}
+      onDelete={form.confirmDeletion}
       deleteLabel={MESSAGES.eventEntry.deleteEvent}
       error={form.error}
       footer={<Button label={MESSAGES.common.save} onPress={saveEvent} />}

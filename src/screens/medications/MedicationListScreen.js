@@ -23,7 +23,10 @@ export default function MedicationListScreen() {
   const { openSheet } = useOverlays();
 
   const header = (
-    <ScreenHeader title={messages.title} subtitle={MESSAGES.medications.drugCount(drugs.length)} />
+    <ScreenHeader
+      title={messages.title}
+      subtitle={MESSAGES.medications.formatDrugCount(drugs.length)}
+    />
   );
   const footer = (
     <>

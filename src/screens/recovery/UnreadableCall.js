@@ -13,7 +13,7 @@ export default function UnreadableCall({ callId, onRetry }) {
   const deleteCall = useCallStore((state) => state.deleteCall);
   const { unreadableCall: text, retry } = MESSAGES.recovery;
 
-  function deleteAndLeave() {
+  function deleteCallAndGoBack() {
     const { error } = deleteCall(callId);
     if (error) showMessage(formatError(error), 'error');
     else navigation.goBack();
@@ -24,7 +24,7 @@ export default function UnreadableCall({ callId, onRetry }) {
       ...text.deletion,
       icon: 'trash-outline',
       isDestructive: true,
-      onConfirm: deleteAndLeave,
+      onConfirm: deleteCallAndGoBack,
     });
   }
 

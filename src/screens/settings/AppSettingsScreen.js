@@ -34,7 +34,7 @@ export default function AppSettingsScreen({ navigation }) {
           icon="medkit-outline"
           tone="purple"
           title={settings.medicationList}
-          subtitle={medications.drugCount(drugCount)}
+          subtitle={medications.formatDrugCount(drugCount)}
           onPress={() => navigation.navigate(SCREEN_NAMES.medicationList)}
         />
         <WatchSettingsRow />

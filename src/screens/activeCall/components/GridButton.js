@@ -10,7 +10,7 @@ import { formatShortTime, formatWithPattern } from '../../../domain/time';
 import { useCallStore } from '../../../hooks/useStores';
 import useTimeFormat from '../../../hooks/useTimeFormat';
 import { MESSAGES } from '../../../i18n';
-import { joinDetails } from '../../../i18n/grammar';
+import { formatRepeatCount, joinDetails } from '../../../i18n/grammar';
 import { selectActiveCall, selectActiveEvents } from '../../../store/selectors';
 
 // Rounded down, so that three cells never exceed the row.
@@ -47,7 +47,7 @@ export default memo(function GridButton({ button, columns, onPress, onLongPress 
 /** Returns "14:21" or "×2 · 14:21". AM and PM are omitted to fit a narrow tile. */
 function formatUsage({ count, lastOccurredAt }, timeFormat) {
   return joinDetails(
-    count > 1 && MESSAGES.activeCall.formatUsageCount(count),
+    count > 1 && formatRepeatCount(count),
     formatWithPattern(lastOccurredAt, timeFormat.use24h ? 'HH:mm' : 'h:mm', timeFormat),
   );
 }

@@ -107,7 +107,7 @@ const styles = StyleSheet.create({
   },
   dot: { width: 10, height: 10, borderRadius: 5 },
   label: { flexShrink: 1 },
-  // Wide enough to tell drugs apart; a longer name yields to its value.
+  // Wide enough to distinguish drugs. A longer name is truncated so that its value fits.
   labelBeforeValue: { flexShrink: 0, maxWidth: '40%' },
   value: { flexShrink: 1, fontSize: 14 },
   note: { flex: 1, fontSize: 14 },

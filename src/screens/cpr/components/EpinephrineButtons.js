@@ -7,6 +7,7 @@ import useLogEvent from '../../../hooks/useLogEvent';
 import useOverlays from '../../../hooks/useOverlays';
 import { useConfigStore } from '../../../hooks/useStores';
 import { MESSAGES } from '../../../i18n';
+import { formatRepeatCount } from '../../../i18n/grammar';
 import EpinephrineSheet from '../../medications/EpinephrineSheet';
 import CprButton from './CprButton';
 
@@ -17,7 +18,7 @@ export default function EpinephrineButtons({ record, doseCount }) {
   const drug = useConfigStore(({ drugs, settings }) =>
     findEpinephrineDrug(drugs, settings.epinephrineDrugId),
   );
-  // Outside an arrest the last dose is a push dose, which must not take the arrest dose's button.
+  // Outside an arrest the last dose is a push dose, which this Repeat button must not log.
   const isArrest = isArrestOngoing(record.cprSession);
   const lastDose = isArrest && drug ? findRepeatableDose(record, drug.id) : null;
   const disabledReason = isArrest ? MESSAGES.cpr.nothingToRepeat : MESSAGES.cpr.duringCprOnly;
@@ -30,7 +31,7 @@ export default function EpinephrineButtons({ record, doseCount }) {
     <>
       <CprButton
         label={MESSAGES.cpr.epinephrine}
-        detail={doseCount > 0 && MESSAGES.cpr.formatDoseCount(doseCount)}
+        detail={doseCount > 0 && formatRepeatCount(doseCount)}
         icon="medkit-outline"
         tone="purple"
         onPress={openEpinephrineSheet}

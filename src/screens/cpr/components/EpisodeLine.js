@@ -29,5 +29,5 @@ function describeLatestEpisode(record, timeFormat) {
     return joinDetails(start, episode.firstRhythm && formatFirstRhythm(episode.firstRhythm));
   }
   const endTime = formatClockTime(session.stateChangedAt, timeFormat);
-  return joinDetails(start, formatOutcome[session.state](endTime));
+  return joinDetails(start, formatOutcome(session.state, endTime));
 }

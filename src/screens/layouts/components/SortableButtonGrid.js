@@ -27,7 +27,7 @@ export default function SortableButtonGrid({ buttons, columns, scrollViewRef, on
     setTileHeight((height) => Math.max(height, Math.floor(nativeEvent.layout.height)));
   }, []);
 
-  const moveAndAnnounce = useCallback(
+  const moveAndAnnounceButton = useCallback(
     (buttonId, targetIndex) => {
       moveButton(buttonId, targetIndex);
       const announcement = MESSAGES.layouts.formatPosition(targetIndex + 1, buttonCount);
@@ -45,11 +45,11 @@ export default function SortableButtonGrid({ buttons, columns, scrollViewRef, on
         columns={columns}
         minHeight={tileHeight}
         onEdit={onEdit}
-        onMove={moveAndAnnounce}
+        onMove={moveAndAnnounceButton}
         onLayout={recordTileHeight}
       />
     ),
-    [buttonCount, columns, tileHeight, onEdit, moveAndAnnounce, recordTileHeight],
+    [buttonCount, columns, tileHeight, onEdit, moveAndAnnounceButton, recordTileHeight],
   );
 
   return (

@@ -30,7 +30,7 @@ export default function DrugEditorSheet({ drug }) {
     closeSheet();
   }
 
-  function confirmDelete() {
+  function confirmDeletion() {
     const shortcutCount = buttons.filter((button) => button.drugId === drug.id).length;
     showDialog({
       icon: 'trash-outline',
@@ -62,7 +62,7 @@ export default function DrugEditorSheet({ drug }) {
     <Sheet
       title={drug ? messages.editTitle : messages.newTitle}
       isDirty={form.isDirty}
-      onDelete={drug && confirmDelete}
+      onDelete={drug && confirmDeletion}
       deleteLabel={messages.delete}
       footer={<Button label={MESSAGES.common.save} onPress={saveDrug} />}
     >

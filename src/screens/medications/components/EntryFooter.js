@@ -7,7 +7,7 @@ import { MESSAGES } from '../../../i18n';
 import { joinDetails } from '../../../i18n/grammar';
 import { isLongName } from '../drugDisplay';
 
-/** The save button, which spells out the entry, and Delete for a stored event. */
+/** The save button, labeled with the whole entry, and Delete for a stored event. */
 export default function EntryFooter({ form, medication, onSave }) {
   const messages = MESSAGES.medications;
   const { drug, entry, course } = medication;
@@ -27,11 +27,11 @@ export default function EntryFooter({ form, medication, onSave }) {
 
   return (
     <View style={styles.row}>
-      {form.confirmDelete && (
+      {form.confirmDeletion && (
         <IconButton
           icon="trash-outline"
           label={MESSAGES.eventEntry.deleteEvent}
-          onPress={form.confirmDelete}
+          onPress={form.confirmDeletion}
           style={styles.deleteButton}
         />
       )}

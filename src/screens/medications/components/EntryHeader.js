@@ -23,7 +23,7 @@ export default function EntryHeader({ form, drugName, onDrugPress, onTimePress }
   const hasDetails = form.note.trim() !== '' || form.isPriorToCare || form.timeShiftMs !== 0;
   const timeColor = hasDetails ? 'amber' : 'onSurface';
   const timeTextWidth = form.timeFormat.use24h ? TIME_WIDTH_24H : TIME_WIDTH_12H;
-  // On a narrow screen the icon yields its width to the drug name.
+  // On a narrow screen the icon is omitted, which widens the drug control.
   const hasTimeIcon = contentWidth - timeTextWidth >= MIN_WIDTH_BESIDE_TIME;
   const timeWidth = timeTextWidth + (hasTimeIcon ? ICON_SIZE + SPACING.tiny : 0);
   const drugWidth = contentWidth - timeWidth - TARGET_SIZE.regular - 2 * SPACING.small;

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText, Button, Card, RelativeTime } from '../../../components';
 import { SPACING } from '../../../constants';
-import { formatQuantity, formatRate, formatRateChange } from '../../../domain/medications/format';
+import { formatQuantity, formatRate } from '../../../domain/medications/format';
 import { MESSAGES } from '../../../i18n';
 
 // A longer rate is set in smaller type, so that it never wraps between digits.
@@ -10,7 +10,7 @@ const MAX_LARGE_RATE_LENGTH = 6;
 
 /** A running infusion: its current rate, its last change, Titrate and Stop. */
 export default function InfusionCard({ drug, course, onOpenEntry, onStop }) {
-  const { kinds } = MESSAGES.medications;
+  const { describeLastChange, kinds } = MESSAGES.medications;
   const { lastRateEvent } = course;
   const rateText = formatQuantity(lastRateEvent.rate);
 
@@ -60,18 +60,6 @@ export default function InfusionCard({ drug, course, onOpenEntry, onStop }) {
       </View>
     </Card>
   );
-}
-
-/** Returns the text that precedes the relative time of the last rate event. */
-function describeLastChange({ rateEvents, lastRateEvent }) {
-  const messages = MESSAGES.medications;
-  const previous = rateEvents.at(-2);
-  if (previous?.rateUnit === lastRateEvent.rateUnit) {
-    return `${formatQuantity(previous.rate)} → ${formatQuantity(lastRateEvent.rate)} ·`;
-  }
-  if (previous) return `${formatRateChange(previous, lastRateEvent)} ·`;
-  if (lastRateEvent.kind === 'titrate') return messages.tab.titrated;
-  return lastRateEvent.isPriorToCare ? `${messages.alreadyRunning} ·` : messages.tab.started;
 }
 
 const styles = StyleSheet.create({

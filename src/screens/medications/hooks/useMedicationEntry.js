@@ -45,7 +45,7 @@ export default function useMedicationEntry(form, { drugId, kind, button }) {
     return createPrefilledEntry(drug, kind && isRequestedDrug ? kind : prefill.kind, prefill);
   }
 
-  /** Correcting the drug of a stored event keeps its values; a new entry starts again. */
+  /** Correcting the drug of a stored event keeps its values; a new entry is reset. */
   function selectDrug(nextDrug) {
     if (nextDrug.id === drug?.id) return;
     setDrug(nextDrug);

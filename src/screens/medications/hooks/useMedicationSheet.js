@@ -63,7 +63,7 @@ export default function useMedicationSheet({ target, drugId, kind, buttonId, onS
       return;
     }
     const draft = createMedicationDraft(drug, values.value);
-    const isSaved = form.save({ ...draft, ...getButtonFields(drug, button, target.event) });
+    const isSaved = form.saveDraft({ ...draft, ...getButtonFields(drug, button, target.event) });
     if (isSaved) onSaved?.(drug);
   }
 

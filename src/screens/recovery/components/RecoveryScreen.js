@@ -6,7 +6,7 @@ import RecoveryMessage from './RecoveryMessage';
 
 /**
  * A page that replaces the app. `action` holds the props of its main Button. `fallback` is an
- * optional last resort: `{ label, ...the props of its ConfirmationDialog }`. The page draws that
+ * optional second action: `{ label, ...the props of its ConfirmationDialog }`. The page draws that
  * dialog itself, because the app's overlays are not mounted while it shows.
  */
 export default function RecoveryScreen({ action, fallback, ...messageProps }) {

@@ -50,7 +50,7 @@ export default function CallTimesSheet({ record }) {
   return (
     <Sheet
       title={TEXT.action}
-      subtitle={lastEvent && TEXT.hint(formatClockTime(lastEvent.occurredAt, timeFormat))}
+      subtitle={lastEvent && TEXT.formatHint(formatClockTime(lastEvent.occurredAt, timeFormat))}
       gap={SPACING.large}
       isDirty={start.isDirty || end.isDirty}
       error={isRejected ? formatError(rejection.error, timeFormat) : null}

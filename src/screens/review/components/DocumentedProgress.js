@@ -34,7 +34,7 @@ export default function DocumentedProgress({ documentedCount, eventCount }) {
           <Badge icon="checkmark" tone="green" label={TEXT.allDocumented} />
         ) : (
           <AppText variant="caption" color="onSurfaceMuted" isFixedSlot>
-            {TEXT.remainingCount(remainingCount)}
+            {TEXT.formatRemainingCount(remainingCount)}
           </AppText>
         )}
       </View>

@@ -19,7 +19,7 @@ export default function TimelineActions({ callId, shownEvents }) {
     showDialog({
       icon: 'checkmark-done',
       tone: 'green',
-      title: TEXT.markAll.title(undocumentedIds.length),
+      title: TEXT.markAll.formatTitle(undocumentedIds.length),
       message: TEXT.markAll.message,
       confirmLabel: TEXT.markAll.confirm,
       onConfirm: () => setDocumented(callId, undocumentedIds, true),

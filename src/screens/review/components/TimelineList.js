@@ -16,8 +16,8 @@ const EMPTY_STATE_ICONS = {
   cpr: { icon: CATEGORY_ICONS.cpr, tone: 'red' },
 };
 
-/** In viewport heights: the visible one and two on each side. */
-const WINDOW_SIZE = 5;
+/** The visible viewport and two on each side. */
+const MOUNTED_VIEWPORT_COUNT = 5;
 
 export default function TimelineList({ call, events, emptyStateName, onToggle }) {
   const timeFormat = useTimeFormat(call);
@@ -42,7 +42,7 @@ export default function TimelineList({ call, events, emptyStateName, onToggle })
       data={createTimelineRows(call, events)}
       keyExtractor={getRowKey}
       renderItem={renderRow}
-      windowSize={WINDOW_SIZE}
+      windowSize={MOUNTED_VIEWPORT_COUNT}
       contentContainerStyle={styles.content}
       ListEmptyComponent={
         <EmptyState

@@ -55,7 +55,7 @@ export default memo(function TimelineRow({
       )}
       <View style={styles.row}>
         <Touchable
-          aria-label={TEXT.editLabel(event.label)}
+          aria-label={TEXT.formatEditLabel(event.label)}
           accessibilityHint={[time, ...details, ...badges.map(({ label }) => label)].join(', ')}
           onPress={() => onEdit(event)}
           style={isTextLarge ? styles.stackedEvent : styles.event}
@@ -71,7 +71,7 @@ export default memo(function TimelineRow({
         </Touchable>
         <Touchable
           role="checkbox"
-          aria-label={TEXT.checkboxLabel(event.label)}
+          aria-label={TEXT.formatCheckboxLabel(event.label)}
           aria-checked={event.documented}
           accessibilityHint={time}
           onPress={() => acceptTap() && onToggle(event)}

@@ -41,7 +41,7 @@ function renderHeader({ call, events }, nowMs, timeFormat) {
 <header>
   <div class="split">
     ${renderText('b', joinDetails(MESSAGES.common.appName, TEXT.documentType))}
-    ${renderText('small', TEXT.created(formatDateTime(nowMs)))}
+    ${renderText('small', TEXT.formatCreated(formatDateTime(nowMs)))}
   </div>
   ${renderText('h1', call.label)}
   <dl class="split">

@@ -17,11 +17,13 @@ export function renderTimeline(record, timeFormat) {
   const pages = paginateRows(timelineRows.map((row) => formatRow(row, record, timeFormat)));
   const callName = joinDetails(
     record.call.label,
-    TEXT.startedOn(formatWithPattern(record.call.startedAt, 'MMM D, YYYY', timeFormat)),
+    TEXT.formatStartDate(formatWithPattern(record.call.startedAt, 'MMM D, YYYY', timeFormat)),
     formatUtcOffset(timeFormat.utcOffsetMinutes),
   );
   return pages
-    .map((rows, index) => renderPage(TEXT.timelinePart(index + 1, pages.length), callName, rows))
+    .map((rows, index) =>
+      renderPage(TEXT.formatTimelineTitle(index + 1, pages.length), callName, rows),
+    )
     .join('');
 }
 

@@ -59,7 +59,7 @@ function getSectionName({ type, category, isPriorToCare }) {
 function createArrestSection(arrest, context) {
   const { startedAt, endedAt } = arrest;
   const { formatMinute } = context;
-  const title = TEXT.arrest(formatMinute(startedAt), endedAt && formatMinute(endedAt));
+  const title = TEXT.formatArrestTitle(formatMinute(startedAt), endedAt && formatMinute(endedAt));
   return { name: 'arrest', title, rows: createArrestRows(arrest, context) };
 }
 

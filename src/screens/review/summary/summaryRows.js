@@ -2,7 +2,7 @@ import { isPossibleDuplicate } from '../../../domain/duplicates';
 import { isDoseEvent } from '../../../domain/medications/drafts';
 import { formatDose, formatRate } from '../../../domain/medications/format';
 import { MESSAGES } from '../../../i18n';
-import { formatList, joinDetails } from '../../../i18n/grammar';
+import { formatList, formatRepeatCount, joinDetails } from '../../../i18n/grammar';
 import { describeEventValues } from '../reviewText';
 
 const TEXT = MESSAGES.review.summary;
@@ -16,10 +16,10 @@ export function createInfusionRow(infusion, { isActive, formatMinute }) {
   const lastRate = formatRate(lastRateEvent);
   const rateDetails = [
     describeFirstRate(firstRateEvent, formatMinute(firstRateEvent.occurredAt)),
-    rateEvents.length > 1 && TEXT.highest(formatList(highestRates.map(formatRate))),
+    rateEvents.length > 1 && TEXT.formatHighest(formatList(highestRates.map(formatRate))),
   ];
   if (stopEvent) {
-    const stopDetail = TEXT.stoppedAt(formatMinute(stopEvent.occurredAt), lastRate);
+    const stopDetail = TEXT.formatStopped(formatMinute(stopEvent.occurredAt), lastRate);
     return createRow(drugName, TEXT.stopped, [...rateDetails, stopDetail]);
   }
   const stateDetail = isActive ? TEXT.running : TEXT.runningAtCallEnd;
@@ -36,7 +36,10 @@ export function createTotalRows(doseTotals, subtotalName, { callEvents, formatMi
     .filter((total) => total[subtotalName])
     .map(({ drugName, [subtotalName]: subtotal }) => {
       const time = describeEventTime(subtotal.lastEvent, formatMinute);
-      const repeatDetail = joinDetails(TEXT.doseCount(subtotal.doseCount), TEXT.last(time));
+      const repeatDetail = joinDetails(
+        TEXT.formatDoseCount(subtotal.doseCount),
+        TEXT.formatLast(time),
+      );
       const detail = subtotal.doseCount > 1 ? repeatDetail : time;
       const { drugId, isPriorToCare, note } = subtotal.lastEvent;
       const hasDuplicate = duplicateDoses.some(
@@ -56,7 +59,7 @@ export function createArrestRows(arrest, context) {
     createRow(TEXT.firstRhythm, MESSAGES.cpr.rhythms[arrest.firstRhythm] ?? TEXT.notLogged),
     createShockRow(arrest.shocks, context),
     createEpinephrineRow(arrest.firstEpinephrineDose, context),
-    createRow(TEXT.cprTime, TEXT.cprDuration(arrest.cprTimeMs)),
+    createRow(TEXT.cprTime, TEXT.formatCprDuration(arrest.cprTimeMs)),
     createOutcomeRow(arrest, context),
   ];
 }
@@ -68,13 +71,15 @@ export function createGroupRow({ label, events }, { callEvents, formatMinute }) 
   const firstTime = formatEventTime(events[0]);
   if (events.length === 1) return createRow(label, firstTime, [describeEvent(events[0])]);
 
-  const count = TEXT.repeatCount(events.length);
+  const count = formatRepeatCount(events.length);
   if (events.length > MAX_LISTED_TIMES) {
     const lastTime = formatEventTime(events.at(-1));
-    return createRow(label, count, [joinDetails(TEXT.first(firstTime), TEXT.last(lastTime))]);
+    return createRow(label, count, [
+      joinDetails(TEXT.formatFirst(firstTime), TEXT.formatLast(lastTime)),
+    ]);
   }
   const times = events.map((event) =>
-    TEXT.occurrence(formatEventTime(event), describeEvent(event)),
+    TEXT.formatOccurrence(formatEventTime(event), describeEvent(event)),
   );
   return createRow(label, count, [times.join(', ')]);
 }
@@ -86,13 +91,13 @@ function createRow(label, value, details = []) {
 /** Unless it was edited, the time of an event from before our care is when it was reported. */
 function describeEventTime(event, formatInstant) {
   const time = formatInstant(event.occurredAt);
-  return event.isPriorToCare && !event.isTimeEdited ? TEXT.noted(time) : time;
+  return event.isPriorToCare && !event.isTimeEdited ? TEXT.formatNoted(time) : time;
 }
 
 function describeFirstRate(event, time) {
-  if (event.isPriorToCare) return TEXT.alreadyRunning(time, formatRate(event));
-  if (event.kind === 'titrate') return TEXT.firstLogged(time, formatRate(event));
-  return TEXT.started(time, formatRate(event));
+  if (event.isPriorToCare) return TEXT.formatAlreadyRunning(time, formatRate(event));
+  if (event.kind === 'titrate') return TEXT.formatFirstLogged(time, formatRate(event));
+  return TEXT.formatStarted(time, formatRate(event));
 }
 
 function createShockRow(shocks, { callEvents, formatMinute }) {
@@ -102,9 +107,9 @@ function createShockRow(shocks, { callEvents, formatMinute }) {
   const detail =
     shocks.length === 1
       ? joinDetails(firstTime, lastEnergy)
-      : joinDetails(TEXT.first(firstTime), lastEnergy && TEXT.last(lastEnergy));
+      : joinDetails(TEXT.formatFirst(firstTime), lastEnergy && TEXT.formatLast(lastEnergy));
   const priorCount = shocks.filter((shock) => shock.isPriorToCare).length;
-  const priorDetail = priorCount > 0 && TEXT.priorCount(priorCount);
+  const priorDetail = priorCount > 0 && TEXT.formatPriorCount(priorCount);
   const hasDuplicate = shocks.some((shock) => isPossibleDuplicate(callEvents, shock));
   const details = [detail, priorDetail, hasDuplicate && TEXT.includesDuplicate];
   return createRow(TEXT.shocks, String(shocks.length), details);

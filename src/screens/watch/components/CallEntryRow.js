@@ -8,7 +8,7 @@ import { joinDetails } from '../../../i18n/grammar';
 
 const ICONS_BY_DEVICE = { phone: 'phone-portrait-outline', watch: 'watch-outline' };
 
-/** The row of an IndexEntry. `device` tells apart two calls that often have the same label. */
+/** The row of an IndexEntry. `device` distinguishes two calls that often have the same label. */
 export default function CallEntryRow({ entry, device, onPress }) {
   const { common, history, watch } = MESSAGES;
   const timeFormat = useTimeFormat(entry);

@@ -39,7 +39,7 @@ export default function ParallelCallNotice({ notice, navigation }) {
   );
 }
 
-// The choices look alike, because the app cannot know which one is right.
+// The choices share one variant, because the app cannot determine the correct one.
 function Choice(buttonProps) {
   return <Button variant="outlined" size="regular" {...buttonProps} />;
 }
