@@ -1,3 +1,4 @@
+import { formatRate } from '../domain/medications/format';
 import { getPreviousRateEvent } from '../domain/medications/infusions';
 import cpr from './cpr';
 import medications from './medications';
@@ -7,6 +8,11 @@ export function formatEventValue(events, event) {
   if (event.type === 'cpr') return cpr.describeValue(event);
   if (event.type !== 'medication') return null;
   return medications.describeEventBriefly(event, getPreviousRateEvent(events, event));
+}
+
+/** Omits a titration's previous rate, which a truncated row would show as the current one. */
+export function formatCompactEventValue(events, event) {
+  return event.kind === 'titrate' ? `→ ${formatRate(event)}` : formatEventValue(events, event);
 }
 
 /** Returns the label with its value: "Fentanyl 50 mcg IV". */

@@ -9,7 +9,7 @@ import useFrame from '../../../hooks/useFrame';
 import usePalette from '../../../hooks/usePalette';
 import { useCallStore } from '../../../hooks/useStores';
 import { MESSAGES } from '../../../i18n';
-import { formatEventValue } from '../../../i18n/eventDisplay';
+import { formatCompactEventValue } from '../../../i18n/eventDisplay';
 import { joinDetails } from '../../../i18n/grammar';
 import { selectActiveEvents } from '../../../store/selectors';
 import useEditEvent from '../../eventEntry/useEditEvent';
@@ -46,7 +46,7 @@ export default function RecentEvents() {
           {index > 0 && <Divider />}
           <RecentEventRow
             event={event}
-            value={formatEventValue(events, event)}
+            value={formatCompactEventValue(events, event)}
             height={rowHeight}
             onPress={editEvent}
           />
@@ -107,7 +107,7 @@ const styles = StyleSheet.create({
   },
   dot: { width: 10, height: 10, borderRadius: 5 },
   label: { flexShrink: 1 },
-  // Wide enough to distinguish drugs. A longer name is truncated so that its value fits.
+  // Wide enough to distinguish drugs. The value takes the remaining width.
   labelBeforeValue: { flexShrink: 0, maxWidth: '40%' },
   value: { flexShrink: 1, fontSize: 14 },
   note: { flex: 1, fontSize: 14 },
