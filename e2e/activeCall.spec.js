@@ -1,6 +1,6 @@
 const { expect, test } = require('@playwright/test');
 
-const { getControl, openSampleApp, tapControl } = require('./support/app');
+const { getControl, openSampleApp, SMALL_VIEWPORT, tapControl } = require('./support/app');
 const { getCenter, performTouch } = require('./support/touch');
 
 const getRecentRows = (page) =>
@@ -44,7 +44,7 @@ test('a double tap on Save does not reach Undo under it', async ({ page }) => {
 });
 
 test('scrolling the grid logs nothing', async ({ page }) => {
-  await page.setViewportSize({ width: 360, height: 640 });
+  await page.setViewportSize(SMALL_VIEWPORT);
   const from = await getCenter(getControl(page, 'Vent change'));
 
   await performTouch(page, { from, to: { x: from.x, y: from.y - 120 } });

@@ -1,6 +1,6 @@
 const { expect, test } = require('@playwright/test');
 
-const { getControl, openSampleApp, tapControl } = require('./support/app');
+const { getControl, openSampleApp, SMALL_VIEWPORT, tapControl } = require('./support/app');
 const { getCenter, performTouch } = require('./support/touch');
 
 const DRAG_HOLD_MS = 700;
@@ -41,7 +41,7 @@ test('a dragged tile keeps its position after a reload', async ({ page }) => {
 });
 
 test.describe('a grid taller than the screen', () => {
-  test.use({ viewport: { width: 360, height: 640 } });
+  test.use({ viewport: SMALL_VIEWPORT });
   test.beforeEach(({ page }) => tapControl(page, '2', 'radio'));
 
   test('scrolls on a drag without a hold', async ({ page }) => {

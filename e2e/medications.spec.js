@@ -1,6 +1,6 @@
 const { expect, test } = require('@playwright/test');
 
-const { getControl, openFreshApp, tapControl } = require('./support/app');
+const { getControl, openFreshApp, SMALL_VIEWPORT, tapControl } = require('./support/app');
 
 const LONG_NAME = 'Methylprednisolone sodium succinate inj.';
 const KEY_NAMES = [...'1234567890', 'Decimal point', 'Backspace'];
@@ -23,7 +23,7 @@ async function enterLargestRate(page) {
   for (const key of '99999') await tapControl(page, key);
 }
 
-test.use({ viewport: { width: 360, height: 640 } });
+test.use({ viewport: SMALL_VIEWPORT });
 
 test('the keypad and the save button fit with a 40-character name and the largest rate', async ({
   page,

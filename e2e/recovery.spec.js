@@ -22,7 +22,7 @@ test.beforeEach(async ({ page }) => {
   await tapControl(page, /^Pulse check/);
 });
 
-test('an event saved by Retry survives a reload', async ({ page }) => {
+test('an event saved by Retry persists across a reload', async ({ page }) => {
   await tapControl(page, 'Retry');
   await expect(getControl(page, 'Retry')).toBeHidden();
 

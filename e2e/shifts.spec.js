@@ -79,7 +79,7 @@ test.describe('a transfer across midnight', () => {
   });
 });
 
-test.describe('an arrest logged half on a watch that is out of reach', () => {
+test.describe('an arrest logged half on an unreachable watch', () => {
   test('hands over the arrest and the re-arrest', async ({ page }) => {
     await logArrest(page);
 

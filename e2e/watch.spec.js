@@ -1,12 +1,17 @@
 const { expect, test } = require('@playwright/test');
 
-const { getControl, openSampleApp, PANEL_VIEWPORT, tapControl } = require('./support/app');
-
-const SMALL_VIEWPORT = { width: 360, height: 640 };
+const {
+  getControl,
+  openSampleApp,
+  PANEL_VIEWPORT,
+  SMALL_VIEWPORT,
+  tapControl,
+} = require('./support/app');
+const { tapWatchControl } = require('./support/watch');
 
 test.use({ viewport: PANEL_VIEWPORT });
 
-/** Starts a call on each device while they are apart, then reconnects them. */
+/** Starts a call on each device while they are unreachable, then reconnects them. */
 async function startParallelCalls(page) {
   const [phone, watch] = [page.getByTestId('phone'), page.getByTestId('watch')];
   await openSampleApp(page);
@@ -14,15 +19,12 @@ async function startParallelCalls(page) {
   await tapControl(page, 'Phone unreachable', 'switch');
   await tapControl(phone, /^Start call/);
   await expect(getControl(phone, 'End call')).toBeVisible();
-  // A watch control ignores touches immediately after it appears.
-  await expect(async () => {
-    await tapControl(watch, 'Start call');
-    await expect(getControl(watch, 'CPR')).toBeVisible();
-  }).toPass();
+  await tapWatchControl(watch, 'Start call');
+  await expect(getControl(watch, 'CPR')).toBeVisible();
   await tapControl(page, 'Phone unreachable', 'switch');
 }
 
-test('both answers to a parallel call fit a 360 × 640 screen', async ({ page }) => {
+test('both choices for a parallel call fit a 360 × 640 screen', async ({ page }) => {
   await startParallelCalls(page);
   await page.setViewportSize(SMALL_VIEWPORT);
 

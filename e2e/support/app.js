@@ -1,6 +1,7 @@
 const { expect } = require('@playwright/test');
 
 const PANEL_VIEWPORT = { width: 1100, height: 900 };
+const SMALL_VIEWPORT = { width: 360, height: 640 };
 
 /** Locates a control by its accessible name: exactly for a string, or by a RegExp. */
 function getControl(page, name, role = 'button') {
@@ -43,6 +44,7 @@ module.exports = {
   openSampleApp,
   PANEL_VIEWPORT,
   shareReport,
+  SMALL_VIEWPORT,
   tapControl,
   tapControls,
 };
