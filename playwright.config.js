@@ -6,7 +6,7 @@ const PREVIEW_PORT = 4173;
 const PREVIEW_URL = `http://127.0.0.1:${PREVIEW_PORT}`;
 
 // BASE_URL points the tests at a running `npm run dev` instead of the exported preview.
-const BASE_URL = process.env.BASE_URL;
+const DEV_SERVER_URL = process.env.BASE_URL;
 
 module.exports = defineConfig({
   testDir: 'e2e',
@@ -16,13 +16,13 @@ module.exports = defineConfig({
   forbidOnly: true,
   reporter: 'list',
   use: {
-    baseURL: BASE_URL ?? PREVIEW_URL,
+    baseURL: DEV_SERVER_URL ?? PREVIEW_URL,
     viewport: { width: 390, height: 844 },
     hasTouch: true,
     timezoneId: 'America/Chicago',
     launchOptions: getLaunchOptions(),
   },
-  webServer: BASE_URL
+  webServer: DEV_SERVER_URL
     ? undefined
     : {
         command: `sirv dev/dist --host 127.0.0.1 --port ${PREVIEW_PORT} --quiet`,
