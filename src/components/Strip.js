@@ -6,22 +6,26 @@ import AppText from './AppText';
 import Icon from './Icon';
 import Touchable from './Touchable';
 
-/** A one-line banner of fixed height. With `onPress` it is a control and ends in a chevron. */
+/**
+ * A banner of fixed height, with one line or, if `isTall`, two. With `onPress` it is a control and
+ * ends in a chevron.
+ */
 export default function Strip({
   icon,
   text,
   tone = 'slate',
+  isTall = false,
   trailing,
   onPress,
   ...touchableProps
 }) {
-  const stripStyle = [styles.strip, getTintStyle(usePalette(), tone)];
+  const stripStyle = [styles.strip, isTall && styles.tall, getTintStyle(usePalette(), tone)];
   const content = (
     <>
       <Icon name={icon} size={18} color={tone} />
       <AppText
         color={tone}
-        numberOfLines={1}
+        numberOfLines={isTall ? 2 : 1}
         adjustsFontSizeToFit
         isFixedSlot
         style={[styles.text, onPress && styles.controlText]}
@@ -51,6 +55,7 @@ const styles = StyleSheet.create({
     borderWidth: BORDER_WIDTH,
     borderRadius: RADIUS.control,
   },
+  tall: { height: TARGET_SIZE.gloved, borderRadius: RADIUS.button },
   text: { flex: 1, fontSize: 13, fontWeight: '500' },
   controlText: { fontSize: 14, fontWeight: '600' },
 });

@@ -18,6 +18,7 @@ export default function WatchNoticeStrip({ fallback }) {
     <Strip
       icon="watch-outline"
       tone="amber"
+      isTall
       text={MESSAGES.watch.notices[notice.type].formatTitle(notice.entryIds.length)}
       onPress={() => openSheet(NoticeSheet, { navigation })}
     />
