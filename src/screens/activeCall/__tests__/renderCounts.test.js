@@ -25,6 +25,12 @@ test('a clock tick re-renders no grid button', async () => {
   expect(getRenderedLabels()).toEqual([]);
 });
 
+test('Home mounts no call timer while it is under Active Call', async () => {
+  await renderGrid();
+
+  expect(screen.getAllByLabelText(/^Call time/, { includeHiddenElements: true })).toHaveLength(1);
+});
+
 test('a tap re-renders no other grid button', async () => {
   await renderGrid();
 

@@ -1,7 +1,7 @@
 import { Fragment, memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText, Card, Divider, FadeIn, Icon, RelativeTime, Touchable } from '../../../components';
+import { AppText, Card, Divider, Icon, RelativeTime, Touchable } from '../../../components';
 import { BORDER_WIDTH, SPACING } from '../../../constants';
 import { getToneName } from '../../../domain/colors';
 import { getRecentEvents } from '../../../domain/events';
@@ -63,37 +63,35 @@ const RecentEventRow = memo(function RecentEventRow({ event, value, height, onPr
     value ?? joinDetails(event.isPriorToCare && MESSAGES.eventEntry.priorToCare, event.note);
 
   return (
-    <FadeIn>
-      <Touchable
-        accessibilityHint={isFromWatch ? MESSAGES.activeCall.fromWatch : undefined}
-        onPress={() => onPress(event)}
-        style={[styles.row, { height }]}
+    <Touchable
+      accessibilityHint={isFromWatch ? MESSAGES.activeCall.fromWatch : undefined}
+      onPress={() => onPress(event)}
+      style={[styles.row, { height }]}
+    >
+      <View style={[styles.dot, { backgroundColor }]} />
+      <AppText
+        variant="control"
+        numberOfLines={1}
+        isFixedSlot
+        style={value ? styles.labelBeforeValue : styles.label}
       >
-        <View style={[styles.dot, { backgroundColor }]} />
+        {event.label}
+      </AppText>
+      {Boolean(detail) && (
         <AppText
-          variant="control"
+          color="onSurfaceVariant"
           numberOfLines={1}
           isFixedSlot
-          style={value ? styles.labelBeforeValue : styles.label}
+          style={value ? styles.value : styles.note}
         >
-          {event.label}
+          {detail}
         </AppText>
-        {Boolean(detail) && (
-          <AppText
-            color="onSurfaceVariant"
-            numberOfLines={1}
-            isFixedSlot
-            style={value ? styles.value : styles.note}
-          >
-            {detail}
-          </AppText>
-        )}
-        {isFromWatch && <Icon name="watch-outline" size={15} color="onSurfaceVariant" />}
-        <AppText variant="caption" color="onSurfaceMuted" isFixedSlot style={styles.time}>
-          <RelativeTime time={event.occurredAt} />
-        </AppText>
-      </Touchable>
-    </FadeIn>
+      )}
+      {isFromWatch && <Icon name="watch-outline" size={15} color="onSurfaceVariant" />}
+      <AppText variant="caption" color="onSurfaceMuted" isFixedSlot style={styles.time}>
+        <RelativeTime time={event.occurredAt} />
+      </AppText>
+    </Touchable>
   );
 });
 

@@ -1,8 +1,8 @@
-import { memo } from 'react';
+import { useNavigationState } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText, CallTimer, Icon, Touchable } from '../../../components';
-import { BORDER_WIDTH, getTintStyle, RADIUS, SPACING } from '../../../constants';
+import { BORDER_WIDTH, getTintStyle, RADIUS, SCREEN_NAMES, SPACING } from '../../../constants';
 import { getTimeline } from '../../../domain/events';
 import useOpenActiveCall from '../../../hooks/useOpenActiveCall';
 import { useCallStore } from '../../../hooks/useStores';
@@ -14,6 +14,14 @@ import CprCountdown from '../../cpr/CprCountdown';
 
 /** Home's banner for the active call. Renders nothing without one. */
 export default function ActiveCallCard() {
+  // Home stays mounted under Active Call, where the card would re-render on each tap and tick.
+  const isUnderActiveCall = useNavigationState(({ routes }) =>
+    routes.some(({ name }) => name === SCREEN_NAMES.activeCall),
+  );
+  return isUnderActiveCall ? null : <CallCard />;
+}
+
+function CallCard() {
   const styles = useStyleSheet(createStyles);
   const openActiveCall = useOpenActiveCall();
   const record = useCallStore(selectActiveRecord);
@@ -29,21 +37,6 @@ export default function ActiveCallCard() {
       onPress={openActiveCall}
       style={styles.card}
     >
-      <CallStatus call={record.call} />
-      <AppText variant="caption" color="onSurfaceVariant">
-        {detail}
-      </AppText>
-    </Touchable>
-  );
-}
-
-// Home stays mounted under Active Call, so the card re-renders on each tap there.
-const CallStatus = memo(function CallStatus({ call }) {
-  const styles = useStyleSheet(createStyles);
-  const { common, home } = MESSAGES;
-
-  return (
-    <>
       <View style={styles.row}>
         <View style={styles.statusDot} />
         <AppText variant="control" color="green" isFixedSlot style={styles.filling}>
@@ -52,15 +45,18 @@ const CallStatus = memo(function CallStatus({ call }) {
         <CprCountdown />
       </View>
       <View style={styles.row}>
-        <CallTimer call={call} style={styles.filling} />
+        <CallTimer call={record.call} style={styles.filling} />
         <AppText variant="control" color="green" isFixedSlot>
           {home.returnToCall}
         </AppText>
         <Icon name="chevron-forward" color="green" />
       </View>
-    </>
+      <AppText variant="caption" color="onSurfaceVariant">
+        {detail}
+      </AppText>
+    </Touchable>
   );
-});
+}
 
 const createStyles = (palette) =>
   StyleSheet.create({
