@@ -27,7 +27,7 @@ module.exports = [
       await tap('Summary');
       await captureState('summary', /^Infusions/);
       await tap('More actions', 'Edit call times');
-      await captureState('call-times', 'must contain all');
+      await captureState('call-times', 'Edit call times');
       await tap('Close', 'Back', 'History');
       await captureState('history', /^1 call/);
     },

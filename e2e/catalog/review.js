@@ -46,7 +46,7 @@ module.exports = [
       await tap('Rename call');
       await captureState('rename', '12/40');
       await tap('Close', 'More actions', 'Edit call times');
-      await captureState('call-times', 'must contain all');
+      await captureState('call-times', 'Edit call times');
       await fill('End', '0800');
       await tap('Save');
       await captureState('call-times-rejected', 'The end cannot be');
