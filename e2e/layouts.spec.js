@@ -42,7 +42,14 @@ test('a dragged tile keeps its position after a reload', async ({ page }) => {
 
 test.describe('a grid taller than the screen', () => {
   test.use({ viewport: SMALL_VIEWPORT });
-  test.beforeEach(({ page }) => tapControl(page, '2', 'radio'));
+  test.beforeEach(async ({ page }) => {
+    const readLeftEdge = async (name) => (await getControl(page, name).boundingBox()).x;
+    await tapControl(page, '2', 'radio');
+    // The tiles start to move a few frames after the tap.
+    await expect
+      .poll(() => readLeftEdge(/Position 5 of/))
+      .toBe(await readLeftEdge(/Position 1 of/));
+  });
 
   test('scrolls on a drag without a hold', async ({ page }) => {
     const from = await getCenter(getControl(page, /Position 5 of/));
