@@ -43,8 +43,8 @@ export function createDatabase({ storage, writeQueue }) {
     },
 
     /** Resolves once the value is stored. */
-    writeValue(key, value) {
-      const getJson = () => JSON.stringify(value);
+    writeValue(key, value, serializeValue = JSON.stringify) {
+      const getJson = () => serializeValue(value);
       return writeQueue.enqueue({
         affectsKey: (otherKey) => otherKey === key,
         getJson,

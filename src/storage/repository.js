@@ -5,6 +5,7 @@ import { StorageReadError } from './errors';
 import { compareByStartedAt, getListedEntry, isNeededAtLaunch, readCall } from './indexEntries';
 import { readIndexPages } from './indexReader';
 import { CONFIG_KEY, getCallKey, METADATA_KEY, SYNC_KEY } from './keys';
+import { serializeRecord } from './serializeRecord';
 import { readStartupData, restoreCallIndex } from './startup';
 
 /**
@@ -82,7 +83,7 @@ export function createRepository({ storage, writeQueue, onHistoryChange }) {
     saveRecord(record) {
       const { id, status } = record.call;
       callIndex.markDirty(id);
-      database.writeValue(getCallKey(id), record);
+      database.writeValue(getCallKey(id), record, serializeRecord);
       // Nothing displays the active call's entry, so a tap does not recompute it.
       const isStillActive = status === 'active' && callIndex.getEntry(id)?.status === 'active';
       if (!isStillActive) setEntry(id, getListedEntry(record));
