@@ -75,3 +75,11 @@ test('a search starts at the top of a scrolled list', async ({ page }) => {
 
   await expect(getRow(page, 0)).toBeInViewport();
 });
+
+test('a search closes the swiped row', async ({ page }) => {
+  await swipeRow(page, 0);
+
+  await page.getByLabel('Search by label').fill('sepsis');
+
+  await expect(getDeleteButtons(page)).toHaveCount(0);
+});

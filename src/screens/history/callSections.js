@@ -12,7 +12,7 @@ export function searchEntries(entries, query) {
 }
 
 /**
- * Groups `entries` into the sections of a SectionList, in order of first occurrence.
+ * Groups `entries` into sections, in order of first occurrence.
  * A section's key is 'active', 'unreadable', or the month in the call's own UTC offset.
  */
 export function groupEntries(entries) {
@@ -23,6 +23,29 @@ export function groupEntries(entries) {
     sectionsByKey.get(key).data.push(entry);
   }
   return [...sectionsByKey.values()];
+}
+
+/**
+ * Returns the items of the list: `{ key, section }` for a header, and `{ key, entry, isFirst,
+ * isLast }` for a row. A row's key is its index among the rows, not its call's id, so a search
+ * reuses the mounted rows and their swipe gestures.
+ */
+export function createListItems(entries) {
+  const items = [];
+  let rowCount = 0;
+  for (const section of groupEntries(entries)) {
+    items.push({ key: section.key, section });
+    section.data.forEach((entry, index, { length }) => {
+      items.push({
+        key: `row:${rowCount}`,
+        entry,
+        isFirst: index === 0,
+        isLast: index === length - 1,
+      });
+      rowCount += 1;
+    });
+  }
+  return items;
 }
 
 const getSectionKey = memoizeByReference(

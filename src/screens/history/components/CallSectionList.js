@@ -1,5 +1,5 @@
 import { memo, useCallback, useEffect, useMemo, useRef } from 'react';
-import { SectionList, StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 
 import { CallRow, Divider, SectionLabel } from '../../../components';
 import {
@@ -10,7 +10,7 @@ import {
 import { SPACING } from '../../../constants';
 import useStyleSheet from '../../../hooks/useStyleSheet';
 import { MESSAGES } from '../../../i18n';
-import { groupEntries } from '../callSections';
+import { createListItems } from '../callSections';
 import DeletableCallRow from './DeletableCallRow';
 
 const INITIAL_ROW_COUNT = 12;
@@ -19,7 +19,8 @@ const MOUNTED_VIEWPORT_COUNT = 3;
 /** A virtualized list of `entries`, with one card a month. A new `query` scrolls to the top. */
 export default memo(function CallSectionList({ entries, query }) {
   const styles = useStyleSheet(createStyles);
-  const sections = useMemo(() => groupEntries(entries), [entries]);
+  const items = useMemo(() => createListItems(entries), [entries]);
+  const headerIndices = items.flatMap(({ section }, index) => (section ? [index] : []));
   const listRef = useRef(null);
   const lastSwipedRowRef = useRef(null);
 
@@ -27,38 +28,33 @@ export default memo(function CallSectionList({ entries, query }) {
     listRef.current.getScrollResponder()?.scrollTo({ y: 0, animated: false });
   }, [query]);
 
+  // A swiped row may show another call after a change.
+  useEffect(() => {
+    lastSwipedRowRef.current?.current?.close();
+  }, [entries]);
+
   const closeOtherRow = useCallback((swipeableRef) => {
     const previousRef = lastSwipedRowRef.current;
     if (previousRef !== swipeableRef) previousRef?.current?.close();
     lastSwipedRowRef.current = swipeableRef;
   }, []);
 
-  function renderHeader({ section }) {
-    const { sectionTitles, formatMonth } = MESSAGES.history;
-    const label = sectionTitles[section.key] ?? formatMonth(section.data[0]);
-    return <SectionLabel label={label} style={styles.header} />;
-  }
-
-  function renderCell({ item, index, section }) {
+  function renderItem({ item: { section, entry, isFirst, isLast } }) {
+    if (section) return <SectionLabel label={formatSectionTitle(section)} style={styles.header} />;
     return (
-      <CallCell
-        entry={item}
-        isFirst={index === 0}
-        isLast={index === section.data.length - 1}
-        onSwipeStart={closeOtherRow}
-      />
+      <CallCell entry={entry} isFirst={isFirst} isLast={isLast} onSwipeStart={closeOtherRow} />
     );
   }
 
   return (
-    <SectionList
+    <FlatList
       ref={listRef}
-      sections={sections}
-      renderSectionHeader={renderHeader}
-      renderItem={renderCell}
+      data={items}
+      renderItem={renderItem}
       initialNumToRender={INITIAL_ROW_COUNT}
       windowSize={MOUNTED_VIEWPORT_COUNT}
-      stickySectionHeadersEnabled
+      stickyHeaderIndices={headerIndices}
+      removeClippedSubviews={false}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       style={styles.list}
@@ -66,6 +62,10 @@ export default memo(function CallSectionList({ entries, query }) {
     />
   );
 });
+
+function formatSectionTitle({ key, data }) {
+  return MESSAGES.history.sectionTitles[key] ?? MESSAGES.history.formatMonth(data[0]);
+}
 
 const CallCell = memo(function CallCell({ entry, isFirst, isLast, onSwipeStart }) {
   const styles = useStyleSheet(createStyles);
