@@ -1,14 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import {
-  AppText,
-  Button,
-  Card,
-  IconTile,
-  Notice,
-  ScreenContainer,
-  ScreenHeader,
-} from '../../components';
+import { Button, Card, EmptyState, Notice, ScreenContainer, ScreenHeader } from '../../components';
 import { SCREEN_NAMES, SPACING } from '../../constants';
 import { getActiveLayout } from '../../domain/config';
 import { useConfigStore, useSyncStore } from '../../hooks/useStores';
@@ -45,18 +37,18 @@ export default function WatchStatusScreen({ navigation }) {
 function ConnectionCard() {
   const { tone, title, message } = useSyncStore(selectStatusDisplay);
   return (
-    <Card aria-live="polite" style={styles.card}>
-      <IconTile icon="watch-outline" tone={tone} size={64} />
-      <AppText variant="title" role="heading" isCentered>
-        {title}
-      </AppText>
-      <AppText color="onSurfaceVariant" isCentered>
-        {message}
-      </AppText>
+    <Card aria-live="polite" isPadded={false}>
+      <EmptyState
+        icon="watch-outline"
+        tone={tone}
+        title={title}
+        message={message}
+        style={styles.status}
+      />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { alignItems: 'center', gap: SPACING.small, padding: SPACING.large },
+  status: { gap: SPACING.small },
 });
